@@ -1,0 +1,70 @@
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { formatISO } from 'date-fns/formatISO';
+import { parseISO } from 'date-fns/parseISO';
+import { DAY_MS, MINUTE_MS } from '../constants/time';
+
+// Every function takes an explicit `timeZone`, because Hermes caches the system's zone at start.
+// A date is a `YYYY-MM-DD` string.
+
+const formatsByTimeZone = new Map<string, Intl.DateTimeFormat>();
+
+function getWallClockFormat(timeZone: string): Intl.DateTimeFormat {
+  const format =
+    formatsByTimeZone.get(timeZone) ??
+    new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      hour12: false,
+      year: 'numeric',
+      month: 'numeric',
+      day: 'numeric',
+      hour: 'numeric',
+      minute: 'numeric',
+    });
+  formatsByTimeZone.set(timeZone, format);
+  return format;
+}
+
+function getUtcOffsetMs(instantMs: number, timeZone: string): number {
+  const fields = getWallClockFormat(timeZone).format(instantMs).split(/\D+/).map(Number);
+  const [month = 1, day = 1, year = 0, hour = 0, minute = 0] = fields;
+  // With `hour12: false`, some engines print midnight as hour 24.
+  const wallClockMs = Date.UTC(year, month - 1, day, hour % 24, minute);
+  return wallClockMs - Math.floor(instantMs / MINUTE_MS) * MINUTE_MS;
+}
+
+/** Returns the date that a clock in `timeZone` shows at `instantMs`. */
+export function getZonedDate(instantMs: number, timeZone: string): string {
+  return new Date(instantMs + getUtcOffsetMs(instantMs, timeZone)).toISOString().slice(0, 10);
+}
+
+/** Returns the time that a clock in `timeZone` shows at `instantMs`, from 0 to 1439. */
+export function getMinuteOfDay(instantMs: number, timeZone: string): number {
+  return Math.floor(((instantMs + getUtcOffsetMs(instantMs, timeZone)) % DAY_MS) / MINUTE_MS);
+}
+
+/**
+ * Returns the first instant at which a clock in `timeZone` shows `minuteOfDay` on `date`.
+ * A time that a DST change skips moves forward by the length of the change.
+ */
+export function getZonedInstantMs(date: string, minuteOfDay: number, timeZone: string): number {
+  const wallClockMs = Date.parse(date) + minuteOfDay * MINUTE_MS;
+  const offsetBeforeMs = getUtcOffsetMs(wallClockMs - DAY_MS, timeZone);
+  const offsetAfterMs = getUtcOffsetMs(wallClockMs + DAY_MS, timeZone);
+  const validOffsetMs = [offsetBeforeMs, offsetAfterMs].find(
+    (offsetMs) => getUtcOffsetMs(wallClockMs - offsetMs, timeZone) === offsetMs,
+  );
+  return wallClockMs - (validOffsetMs ?? offsetBeforeMs);
+}
+
+export function getDayStartMs(date: string, timeZone: string): number {
+  return getZonedInstantMs(date, 0, timeZone);
+}
+
+export function addCalendarDays(date: string, dayCount: number): string {
+  return formatISO(addDays(parseISO(date), dayCount), { representation: 'date' });
+}
+
+export function countDaysBetween(startDate: string, endDate: string): number {
+  return differenceInCalendarDays(parseISO(endDate), parseISO(startDate));
+}

@@ -1,0 +1,53 @@
+const { transformIgnorePatterns: expoIgnorePatterns } = require('jest-expo/jest-preset');
+
+const ESM_ONLY_PACKAGES = ['p-timeout', 'react-error-boundary', 'reanimated-color-picker'];
+const transformIgnorePatterns = expoIgnorePatterns.map((pattern) =>
+  pattern.replace('(?!(', `(?!(${ESM_ONLY_PACKAGES.join('|')}|`),
+);
+
+// Firebase's React Native build needs XMLHttpRequest, so screen tests use its Node build.
+const firebaseNodeBuilds = Object.fromEntries(
+  [
+    'firebase/app',
+    'firebase/auth',
+    'firebase/firestore',
+    'firebase/firestore/lite',
+    '@firebase/auth',
+    '@firebase/firestore',
+    '@firebase/firestore/lite',
+    '@firebase/util',
+  ].map((name) => [`^${name}$`, require.resolve(name)]),
+);
+
+/** Runs the components (`*.test.tsx`) and device adapters (`services/`) of `directories`. */
+function createAppProject(app, platform, directories) {
+  return {
+    displayName: `${app}-${platform}`,
+    preset: `jest-expo/${platform}`,
+    testMatch: directories.flatMap((directory) => [
+      `<rootDir>/${directory}/**/*.test.tsx`,
+      `<rootDir>/${directory}/services/**/*.test.ts`,
+    ]),
+    setupFiles: ['<rootDir>/tests/setup/native.ts', `<rootDir>/tests/setup/${app}.ts`],
+    moduleNameMapper: { ...firebaseNodeBuilds, '^@/(.*)$': `<rootDir>/${app}/$1` },
+    transformIgnorePatterns,
+  };
+}
+
+module.exports = {
+  // With a cold cache, the first screen test of a project transforms React Native.
+  testTimeout: 180_000,
+  projects: [
+    {
+      displayName: 'node',
+      testMatch: ['<rootDir>/**/*.test.ts'],
+      testPathIgnorePatterns: ['/node_modules/', '/services/', '<rootDir>/tests/native/'],
+      transformIgnorePatterns,
+    },
+    ...['ios', 'android'].flatMap((platform) => [
+      createAppProject('phone', platform, ['phone']),
+      createAppProject('tv', platform, ['tv', 'common']),
+    ]),
+    { displayName: 'native-build', testMatch: ['<rootDir>/tests/native/*.test.ts'] },
+  ],
+};
