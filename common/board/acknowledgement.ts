@@ -1,13 +1,14 @@
 import { z } from 'zod/v3';
 import { instantSchema } from './fieldSchemas';
 
-/** What one TV has drawn: config's `updatedAt` and the snapshot's `generatedAt`. */
-export const acknowledgementSchema = z.object({
-  installationId: z.string(),
+/** A TV's name, and the versions of the documents that it has drawn. */
+export const drawnBoardSchema = z.object({
   name: z.string(),
-  configUpdatedAt: instantSchema.optional().catch(undefined),
-  snapshotGeneratedAt: instantSchema.optional().catch(undefined),
-  updatedAt: instantSchema,
+  configUpdatedAt: instantSchema,
+  snapshotGeneratedAt: instantSchema.optional(),
 });
 
-export type Acknowledgement = z.infer<typeof acknowledgementSchema>;
+export const acknowledgementSchema = drawnBoardSchema.extend({ updatedAt: instantSchema });
+
+export type DrawnBoard = z.infer<typeof drawnBoardSchema>;
+export type Acknowledgement = z.infer<typeof acknowledgementSchema> & { installationId: string };

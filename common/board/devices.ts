@@ -20,7 +20,7 @@ export interface AccessoryState {
   id: string;
   kind: AccessoryKind;
   reachable: boolean;
-  /** When the state took its current value, on this device's clock. */
+  /** When `lockState` or `doorState` took its current value, on this device's clock. */
   changedAtMs: number;
   /** Light, plug and switch: powered. Motion: detected. Absent when unknown. */
   on?: boolean;

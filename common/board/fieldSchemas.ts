@@ -1,6 +1,8 @@
 import { z } from 'zod/v3';
 
-export const hexColorSchema = z.string().regex(/^#[0-9a-f]{6}$/i);
+export const HEX_COLOR_PATTERN = /^#[0-9a-f]{6}$/i;
+
+export const hexColorSchema = z.string().regex(HEX_COLOR_PATTERN);
 
 /** An ISO 8601 instant in UTC. */
 export const instantSchema = z.string().datetime();

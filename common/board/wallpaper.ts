@@ -38,3 +38,7 @@ export type Wallpaper = z.infer<typeof wallpaperSchema>;
 export const wallpaperPhotoSchema = z.object({ photoAssetRef: z.string(), jpegBase64: z.string() });
 
 export type WallpaperPhoto = z.infer<typeof wallpaperPhotoSchema>;
+
+export function getPhotoSource({ jpegBase64 }: WallpaperPhoto): { uri: string } {
+  return { uri: `data:image/jpeg;base64,${jpegBase64}` };
+}

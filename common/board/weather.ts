@@ -35,8 +35,8 @@ export const weatherLocationSchema = z.object({
 export const weatherCacheSchema = z.object({
   latitude: z.number(),
   longitude: z.number(),
-  /** The place that the forecast is for, which can be near the requested coordinates. */
-  placeName: z.string(),
+  /** Set by a source that forecasts for a place near the requested coordinates. */
+  placeName: z.string().optional(),
   attribution: z.string(),
   fetchedAt: instantSchema,
   current: z.object({
