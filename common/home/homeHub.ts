@@ -1,4 +1,5 @@
 import type { Home } from '../board/config';
+import type { Coordinates } from '../board/coordinates';
 import type { AccessoryState, DeviceRef } from '../board/devices';
 
 export type HomeConnectionState =
@@ -15,7 +16,7 @@ export interface HomeStatus {
   home: Home;
   connectionState: HomeConnectionState;
   /** Known once the home has connected. */
-  coordinates?: { latitude: number; longitude: number };
+  coordinates?: Coordinates;
 }
 
 export type DeviceListing =
