@@ -26,7 +26,7 @@ export interface CalendarSource {
   getPermission(entityType: EntityType): Promise<PermissionStatus>;
   requestPermission(entityType: EntityType): Promise<PermissionStatus>;
   listCalendars(entityType: EntityType): Promise<DeviceCalendar[]>;
-  /** Returns the events that overlap `range`, except cancelled and declined ones. */
+  /** Returns the events in and near `range`, except cancelled and declined ones. */
   listEvents(calendarIds: string[], range: DateRange): Promise<CalendarEvent[]>;
   /** Returns the incomplete reminders that are due by the end of `range`, overdue ones included. */
   listReminders(listIds: string[], range: DateRange): Promise<ReminderItem[]>;
