@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { divideLength } from '@mantel/common/board/layout/tileGrid';
+import { TileCell } from '@mantel/common/components/home/TileCell';
+import { CONTENT_WIDTH } from '@mantel/common/constants/boardMetrics';
+import { PAGE_HEIGHT, PagedView } from './PagedView';
+
+interface PagedGridProps<Item> {
+  items: Item[];
+  columnCount: number;
+  rowCount: number;
+  height?: number;
+  hasPreferredFocus?: boolean;
+  getKey(item: Item): string;
+  renderTile(item: Item, tileHeight: number): ReactNode;
+}
+
+export function PagedGrid<Item>({
+  columnCount,
+  rowCount,
+  height = PAGE_HEIGHT,
+  getKey,
+  renderTile,
+  ...pagingProps
+}: PagedGridProps<Item>) {
+  const grid = {
+    columnCount,
+    tileWidth: divideLength(CONTENT_WIDTH, columnCount),
+    tileHeight: divideLength(height, rowCount),
+    visibleCount: columnCount * rowCount,
+  };
+  return (
+    <PagedView
+      {...pagingProps}
+      pageSize={grid.visibleCount}
+      renderPage={(pageItems) =>
+        pageItems.map((item, index) => (
+          <TileCell key={getKey(item)} grid={grid} index={index}>
+            {renderTile(item, grid.tileHeight)}
+          </TileCell>
+        ))
+      }
+    />
+  );
+}
