@@ -1,0 +1,9 @@
+import { StyleSheet, View } from 'react-native';
+
+export function ColorDot({ color }: { color: string }) {
+  return <View style={[styles.dot, { backgroundColor: color }]} />;
+}
+
+const styles = StyleSheet.create({
+  dot: { width: 14, height: 14, borderRadius: 7, marginHorizontal: 4 },
+});
