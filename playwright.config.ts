@@ -12,6 +12,7 @@ export default defineConfig({
   reporter: 'list',
   use: {
     launchOptions: getChromiumLaunchOptions(),
+    actionTimeout: 30_000,
     locale: 'en-US',
     timezoneId: 'America/Los_Angeles',
   },
