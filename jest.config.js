@@ -29,6 +29,7 @@ function createAppProject(app, platform, directories) {
       `<rootDir>/${directory}/services/**/*.test.ts`,
     ]),
     setupFiles: ['<rootDir>/tests/setup/native.ts', `<rootDir>/tests/setup/${app}.ts`],
+    setupFilesAfterEnv: ['<rootDir>/tests/setup/afterEach.ts'],
     moduleNameMapper: { ...firebaseNodeBuilds, '^@/(.*)$': `<rootDir>/${app}/$1` },
     transformIgnorePatterns,
   };
@@ -41,6 +42,8 @@ module.exports = {
     {
       displayName: 'node',
       testMatch: ['<rootDir>/**/*.test.ts'],
+      setupFiles: ['<rootDir>/tests/setup/properties.ts'],
+      setupFilesAfterEnv: ['<rootDir>/tests/setup/afterEach.ts'],
       testPathIgnorePatterns: ['/node_modules/', '/services/', '<rootDir>/tests/native/'],
       transformIgnorePatterns,
     },

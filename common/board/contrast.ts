@@ -34,7 +34,7 @@ function getBackingColor(wallpaper: Wallpaper, limit: Colord, minOpacity: number
   let opacity = minOpacity;
   for (const color of colors) {
     const dimmedColor = compositeColors(BLACK, wallpaper.dim, color);
-    while (compositeColors(BACKING_COLOR, opacity, dimmedColor).contrast(WHITE) < minContrast) {
+    while (compositeColors(BACKING_COLOR, opacity, dimmedColor).contrast(WHITE) <= minContrast) {
       opacity += OPACITY_STEP;
     }
   }

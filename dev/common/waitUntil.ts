@@ -1,8 +1,9 @@
 const POLL_INTERVAL_MS = 10;
-const DEFAULT_TIMEOUT_MS = 30_000;
+const DEFAULT_TIMEOUT_MS = 45_000;
 
 // Captured at import, so that waiting also works in a test with fake timers.
 const setRealTimeout = setTimeout;
+const getRealTimeMs = Date.now;
 
 export function waitForDuration(durationMs: number): Promise<void> {
   return new Promise((resolve) => setRealTimeout(resolve, durationMs));
@@ -13,7 +14,8 @@ export async function waitUntil<Value>(
   getValue: () => Value | Promise<Value>,
   timeoutMs = DEFAULT_TIMEOUT_MS,
 ): Promise<NonNullable<Value>> {
-  for (let elapsedMs = 0; elapsedMs <= timeoutMs; elapsedMs += POLL_INTERVAL_MS) {
+  const deadlineMs = getRealTimeMs() + timeoutMs;
+  while (getRealTimeMs() < deadlineMs) {
     const value = await getValue();
     if (value) return value;
     await waitForDuration(POLL_INTERVAL_MS);

@@ -1,0 +1,6 @@
+import { runCleanup } from '../support/cleanup';
+
+afterEach(async () => {
+  await runCleanup();
+  jest.useRealTimers();
+});
