@@ -4,6 +4,7 @@ import { countDaysBetween, getMinuteOfDay, getZonedDate } from './zonedTime';
 
 type ClockFormat = LocaleSettings['clockFormat'];
 
+export const MAX_TIME_LENGTH = '10:00 AM'.length;
 const DAYS_PER_WEEK = 7;
 
 const DATE_STYLES = {

@@ -45,6 +45,6 @@ export function getNextUp(schedule: Schedule, nowMs: number, locale: LocaleSetti
   return {
     label: 'Now',
     event: { title, color, timing: `until ${formatTime(endMs, locale)}` },
-    following: next && `then ${next.title} ${formatStart(next, nowMs, locale)}`,
+    following: next && `Next ${formatStart(next, nowMs, locale)} · ${next.title}`,
   };
 }

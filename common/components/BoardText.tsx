@@ -30,7 +30,7 @@ export function BoardText({
 }
 
 const useStyles = createScaledStyles({
-  base: { color: BOARD_COLORS.text, textAlign: 'left', includeFontPadding: false },
+  base: { flexShrink: 0, color: BOARD_COLORS.text, textAlign: 'left', includeFontPadding: false },
   secondary: { color: BOARD_COLORS.secondaryText },
   clock: { fontSize: 204, lineHeight: 248, letterSpacing: -8, fontVariant: ['tabular-nums'] },
   display: { fontSize: 84, lineHeight: 102, letterSpacing: -3 },

@@ -40,7 +40,7 @@ function PanelList({ panels, content }: PanelListProps) {
 export function BoardView({ content, slots }: { content: BoardContent; slots: BoardSlots }) {
   const styles = useStyles();
   const { FocusRegion } = slots;
-  const { headerTop, leftPanels, rightPanels } = computeBoardLayout(
+  const { headerPosition, headerTop, leftPanels, rightPanels } = computeBoardLayout(
     listBoardPanels(content),
     getHeaderHeight(content),
   );
@@ -55,7 +55,7 @@ export function BoardView({ content, slots }: { content: BoardContent; slots: Bo
       >
         <FocusRegion style={styles.column}>
           <FocusRegion testID="board-header" style={styles.header}>
-            <BoardHeader content={content} isCentered={rightPanels.length === 0} />
+            <BoardHeader content={content} position={headerPosition} />
           </FocusRegion>
           <PanelList panels={leftPanels} content={content} />
         </FocusRegion>

@@ -10,6 +10,8 @@ import {
 } from '../board/layout/panelSizes';
 import { TILE_SHAPES } from '../board/layout/tileGrid';
 import { buildReminderRows } from '../board/reminders';
+import { isDateSynced } from '../board/schedule';
+import { getZonedDate } from '../board/zonedTime';
 import { AgendaPanel } from './agenda/AgendaPanel';
 import type { BoardContent } from './boardContent';
 import { TilePanel } from './home/TilePanel';
@@ -58,9 +60,12 @@ function createAgendaPanel({ config, schedule, nowMs, locale }: BoardContent): B
 function createRemindersPanel({ config, schedule, nowMs, locale }: BoardContent): BoardPanel {
   const key = 'reminders';
   if (config.reminderListIds.length === 0) return createUnselectedPanel(key, 'reminder lists');
-  if (schedule.rangeEnd === null) return createMessagePanel(key, { text: 'Not synced yet' });
+
   const rows = buildReminderRows(schedule.reminders, config.daysToShow, nowMs, locale);
-  if (rows.length === 0) return createMessagePanel(key, { text: 'Nothing due' });
+  if (rows.length === 0) {
+    const isSynced = isDateSynced(schedule, getZonedDate(nowMs, locale.timeZone));
+    return createMessagePanel(key, { text: isSynced ? 'Nothing due' : 'Not synced yet' });
+  }
   return {
     key,
     size: getRemindersPanelSize(rows.length),

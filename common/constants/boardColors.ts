@@ -31,5 +31,13 @@ export const WEATHER_COLORS = {
   ice: '#FFFFFF',
 } as const;
 
-/** The mountain ridges of the waiting screen, from far to near. */
-export const RIDGE_COLORS = ['#303861', '#1B244A', '#0E1430'] as const;
+export const SCENERY_COLORS = {
+  zenith: '#0B1939',
+  sky: '#293F6C',
+  haze: '#8D6170',
+  horizon: '#B38661',
+  sun: '#E0C79C',
+  farRidge: '#303861',
+  middleRidge: '#1B244A',
+  nearRidge: '#0E1430',
+} as const;

@@ -17,6 +17,7 @@ export const PANEL_RADIUS = 28;
 export const TILE_RADIUS = 22;
 
 export const HEADER_HEIGHT = 286;
+export const STATUS_BUTTON_SIZE = 60;
 export const ALERT_HEIGHT = 72;
 export const NOTICE_HEIGHT = 56;
 

@@ -27,7 +27,7 @@ export function deleteAcknowledgement(database: Database, installationId: string
 export function subscribeToAcknowledgements(
   database: Database,
   listener: (acknowledgements: Acknowledgement[]) => void,
-  onRefusal: () => void,
+  onError: (error: Error) => void,
 ): () => void {
   return onSnapshot(
     collection(database.firestore, getAcknowledgementsPath(database)),
@@ -41,6 +41,6 @@ export function subscribeToAcknowledgements(
         }),
       );
     },
-    onRefusal,
+    onError,
   );
 }

@@ -19,8 +19,8 @@ export interface DocumentObserver<Value> {
   onServerValue(value: Value | null): void;
   /** The SDK has lost the server and answers from its cache. */
   onDisconnect(): void;
-  /** The rules refused the listener, which ends it. */
-  onRefusal(): void;
+  /** The listener has ended, as it does when the rules refuse it. */
+  onError(error: Error): void;
 }
 
 function subscribeToDocument<Value>(
@@ -39,7 +39,7 @@ function subscribeToDocument<Value>(
         observer.onServerValue(parseDocument(schema, result.data()));
       }
     },
-    observer.onRefusal,
+    observer.onError,
   );
 }
 

@@ -115,9 +115,11 @@ export async function createBoardSync(
     async syncNow() {
       const { cloudStatus } = settingsStore.getState();
       transient.setState({ isRefused: false });
-      // A refusal ends the listeners.
-      if (cloudStatus === 'refused') setAppActive(true);
-      if (cloudStatus === 'offline') await restartNetwork(database);
+      if (cloudStatus === 'refused' || cloudStatus === 'offline') {
+        await restartNetwork(database);
+        // This replaces the listeners, which an error can have ended.
+        setAppActive(true);
+      }
       await publishWithTimeout({ isForced: true });
     },
   };

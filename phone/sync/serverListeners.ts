@@ -2,6 +2,7 @@ import { updateStore } from '@mantel/common/account/updateStore';
 import type { BoardConfig } from '@mantel/common/board/config';
 import { subscribeToAcknowledgements } from '@mantel/common/firebase/acknowledgementService';
 import { subscribeToConfig, subscribeToSnapshot } from '@mantel/common/firebase/boardReadService';
+import { isPermissionDenied } from '@mantel/common/firebase/errors';
 import type { SyncContext } from './syncContext';
 
 export function applyServerConfig(
@@ -25,7 +26,10 @@ export function subscribeToServer(context: SyncContext): () => void {
   const { database, transient } = context;
   const connectionObserver = {
     onDisconnect: () => transient.setState({ isListenerDisconnected: true }),
-    onRefusal: () => transient.setState({ isRefused: true }),
+    onError: (error: Error) =>
+      transient.setState(
+        isPermissionDenied(error) ? { isRefused: true } : { isListenerDisconnected: true },
+      ),
   };
   let unsubscribeFromSnapshot: (() => void) | undefined;
 
@@ -49,7 +53,7 @@ export function subscribeToServer(context: SyncContext): () => void {
   const unsubscribeFromAcknowledgements = subscribeToAcknowledgements(
     database,
     (acknowledgements) => transient.setState({ acknowledgements }),
-    connectionObserver.onRefusal,
+    connectionObserver.onError,
   );
 
   return () => {

@@ -1,16 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import { View } from 'react-native';
 import { BoardText } from '@mantel/common/components/BoardText';
 import { Logo } from '@mantel/common/components/Logo';
-import { BOARD_COLORS, RIDGE_COLORS } from '@mantel/common/constants/boardColors';
+import { BOARD_COLORS } from '@mantel/common/constants/boardColors';
 import { createScaledStyles, useScale } from '@mantel/common/hooks/useScale';
-
-const RIDGE_PATHS = [
-  'M0 700 240 560 430 660 700 540 980 720 1200 660 1500 780 1750 620 1920 700V1080H0z',
-  'M0 800 300 700 620 820 900 760 1250 880 1600 790 1920 870V1080H0z',
-  'M0 930 380 860 800 960 1300 920 1920 1000V1080H0z',
-];
+import { DuskScenery } from './DuskScenery';
 
 export const SIGN_IN_PROMPT = 'Sign in to your cloud account in TV Settings';
 
@@ -29,11 +23,7 @@ export function WaitingScreen({
   const styles = useStyles();
   return (
     <View style={styles.screen}>
-      <Svg viewBox="0 0 1920 1080" style={StyleSheet.absoluteFill} aria-hidden>
-        {RIDGE_PATHS.map((path, index) => (
-          <Path key={path} d={path} fill={RIDGE_COLORS[index]} />
-        ))}
-      </Svg>
+      <DuskScenery />
       <View style={styles.heading}>
         <Logo size={152 * useScale()} color={BOARD_COLORS.text} />
         <BoardText size="headline" weight="semibold" role="heading" style={styles.title}>

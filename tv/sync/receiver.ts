@@ -30,6 +30,7 @@ export function startReceiver(
     setPhoto: (photo) => store.setState({ photo }),
   });
   let unsubscribeFromDocuments: (() => void) | undefined;
+  let hasListenerEnded = false;
   let pollTimer: ReturnType<typeof setTimeout> | undefined;
   /** The only poll whose result may be applied: newer information resets it. */
   let currentPoll: Promise<unknown> | null = null;
@@ -62,18 +63,23 @@ export function startReceiver(
     schedulePoll(elapsedMs);
   }
 
-  function markRefused(): void {
+  function handleFailure(error: unknown, elapsedMs?: number): void {
+    if (!isPermissionDenied(error)) return markOffline(elapsedMs);
     updateStore(store, { isRefused: true, offlineSinceMs: null });
     schedulePoll();
   }
 
   function subscribeToDocuments(): void {
     unsubscribeFromDocuments?.();
+    hasListenerEnded = false;
     const observer = {
       onDisconnect() {
         if (!currentPoll && !isOffline()) void pollServer();
       },
-      onRefusal: markRefused,
+      onError(error: Error) {
+        hasListenerEnded = true;
+        handleFailure(error);
+      },
     };
     const unsubscribeFromConfig = subscribeToConfig(database, {
       ...observer,
@@ -98,14 +104,13 @@ export function startReceiver(
       if (poll !== currentPoll) return;
       const board = store.getState();
       const hasMissedUpdate = !isEqual([config, snapshot], [board.config, board.snapshot]);
-      // A refusal ends the listeners, and after an outage they wait for the SDK's backoff.
-      if (board.isRefused) subscribeToDocuments();
+      // After an outage, a listener that has not ended waits for the SDK's backoff.
+      if (hasListenerEnded) subscribeToDocuments();
       else if (isOffline() || hasMissedUpdate) void restartNetwork(database);
       applyDocuments({ config, snapshot });
     } catch (error) {
       if (poll !== currentPoll) return;
-      if (isPermissionDenied(error)) markRefused();
-      else markOffline(performance.now() - startedAtMs);
+      handleFailure(error, performance.now() - startedAtMs);
     }
   }
 

@@ -6,6 +6,8 @@ import {
 } from '../../constants/boardMetrics';
 import type { AgendaDay } from '../agenda';
 
+const MAX_ROW_STRETCH = 1.45;
+
 export interface AgendaSplit {
   visibleDays: AgendaDay[];
   /** A day that is cut is in both lists, each time with part of its rows. */
@@ -45,4 +47,10 @@ export function splitAgendaIntoColumns(days: AgendaDay[], height: number): Agend
   if (days.length === 0) return [];
   const { visibleDays, hiddenDays } = splitAgenda(days, height);
   return [visibleDays, ...splitAgendaIntoColumns(hiddenDays, height)];
+}
+
+/** Returns the factor by which the rows of `days` spread out to use the spare part of `height`. */
+export function getRowStretch(days: AgendaDay[], height: number): number {
+  const daysHeight = days.reduce((sum, { rows }) => sum + getDayHeight(rows.length), 0);
+  return Math.max(1, Math.min(MAX_ROW_STRETCH, (height - AGENDA_FOOTER_HEIGHT) / daysHeight));
 }

@@ -4,6 +4,7 @@ import {
   LEFT_COLUMN_WIDTH,
   PANEL_GAP,
   RIGHT_COLUMN_WIDTH,
+  STATUS_BUTTON_SIZE,
   VERTICAL_MARGIN,
 } from '../../constants/boardMetrics';
 import type { BoardConfig, PanelKey } from '../config';
@@ -14,7 +15,11 @@ export interface Frame {
   height: number;
 }
 
+/** Away from the top, the header is vertically centred with the status button under it. */
+export type HeaderPosition = 'top' | 'left' | 'center';
+
 export interface BoardLayout<Panel> {
+  headerPosition: HeaderPosition;
   headerTop: number;
   leftPanels: (Panel & { frame: Frame })[];
   rightPanels: (Panel & { frame: Frame })[];
@@ -26,7 +31,7 @@ export function listEnabledPanels({ panels, rightColumnOrder }: BoardConfig): Pa
 
 /**
  * The first of `panels` goes under the header and the others in the right column. A single panel
- * goes in the right column, beside a vertically centred header.
+ * goes in the right column, beside the header.
  */
 export function computeBoardLayout<Panel extends { size: PanelSize }>(
   panels: Panel[],
@@ -35,7 +40,11 @@ export function computeBoardLayout<Panel extends { size: PanelSize }>(
   const leftCount = panels.length > 1 ? 1 : 0;
   const rightHeights = allocateHeights(panels.slice(leftCount).map(({ size }) => size));
   return {
-    headerTop: leftCount > 0 ? VERTICAL_MARGIN : (BOARD_HEIGHT - headerHeight) / 2,
+    headerPosition: (['center', 'left'] as const)[panels.length] ?? 'top',
+    headerTop:
+      leftCount > 0
+        ? VERTICAL_MARGIN
+        : (BOARD_HEIGHT - headerHeight - PANEL_GAP - STATUS_BUTTON_SIZE) / 2,
     leftPanels: panels.slice(0, leftCount).map((panel) => ({
       ...panel,
       frame: { width: LEFT_COLUMN_WIDTH, height: CONTENT_HEIGHT - headerHeight - PANEL_GAP },

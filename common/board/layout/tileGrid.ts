@@ -18,11 +18,12 @@ export const TILE_SHAPES: Record<'cameras' | 'home', TileShape> = {
 const MAX_ENLARGED_ASPECT_RATIO = 2.8;
 
 export interface TileGrid {
-  tileWidth: number;
+  width: number;
   tileHeight: number;
   columnCount: number;
-  /** When it is less than the item count, one more cell holds "+N more". */
   visibleCount: number;
+  /** One more than `visibleCount` when the last cell holds "+N more". */
+  cellCount: number;
 }
 
 /** Returns the size of each of `count` cells that share `length`, with gaps between them. */
@@ -44,19 +45,20 @@ export function fitTileGrid(
 
   function createGrid(columnCount: number): TileGrid {
     const rowCount = Math.min(maxRowCount, Math.ceil(itemCount / columnCount));
-    const cellCount = rowCount * columnCount;
+    const cellCount = Math.min(itemCount, rowCount * columnCount);
     const tileWidth = divideLength(width, columnCount);
     return {
-      tileWidth,
+      width,
+      cellCount,
       tileHeight: Math.min(divideLength(height, rowCount), tileWidth / shape.minAspectRatio),
       columnCount,
-      visibleCount: itemCount <= cellCount ? itemCount : cellCount - 1,
+      visibleCount: itemCount === cellCount ? itemCount : cellCount - 1,
     };
   }
 
   for (let count = shape.minColumnCount; count < MAX_TILE_COLUMN_COUNT; count += 1) {
     const grid = createGrid(count);
-    const aspectRatio = grid.tileWidth / grid.tileHeight;
+    const aspectRatio = divideLength(width, count) / grid.tileHeight;
     if (grid.visibleCount === itemCount && aspectRatio <= MAX_ENLARGED_ASPECT_RATIO) return grid;
   }
   return createGrid(MAX_TILE_COLUMN_COUNT);

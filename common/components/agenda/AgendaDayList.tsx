@@ -3,19 +3,18 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import type { AgendaDay, AgendaRow } from '../../board/agenda';
 import { getReadableColor } from '../../board/contrast';
+import { MAX_TIME_LENGTH } from '../../board/formatting';
 import { getDayHeight } from '../../board/layout/agendaPages';
 import { BOARD_COLORS } from '../../constants/boardColors';
 import { AGENDA_DAY_PADDING, AGENDA_ROW_HEIGHT } from '../../constants/boardMetrics';
-import { createScaledStyles, useScale } from '../../hooks/useScale';
+import { createScaledStyles, scaleStyle, useScale } from '../../hooks/useScale';
 import { BoardText } from '../BoardText';
 
-const MAX_START_TIME_LENGTH = '10:00 AM'.length;
-
-function EventRow({ row, hasWideTime }: { row: AgendaRow; hasWideTime: boolean }) {
+function EventCells({ row, hasWideTime }: { row: AgendaRow; hasWideTime: boolean }) {
   const styles = useStyles();
   const [firstColor = BOARD_COLORS.text] = row.colors;
   return (
-    <View style={styles.row} testID="agenda-row">
+    <>
       <View style={styles.bar}>
         {row.colors.map((color) => (
           <View key={color} testID="event-color" style={{ flex: 1, backgroundColor: color }} />
@@ -41,15 +40,25 @@ function EventRow({ row, hasWideTime }: { row: AgendaRow; hasWideTime: boolean }
           </BoardText>
         )}
       </View>
-    </View>
+    </>
   );
 }
 
-export const AgendaDayList = memo(function AgendaDayList({ days }: { days: AgendaDay[] }) {
+interface AgendaDayListProps {
+  days: AgendaDay[];
+  /** Multiplies the heights of rows, but not their text. */
+  stretch?: number;
+}
+
+export const AgendaDayList = memo(function AgendaDayList({
+  days,
+  stretch = 1,
+}: AgendaDayListProps) {
   const styles = useStyles();
-  const scale = useScale();
+  const verticalScale = useScale() * stretch;
+  const rowStyle = [styles.row, { height: AGENDA_ROW_HEIGHT * verticalScale }];
   const hasWideTime = days.some(({ rows }) =>
-    rows.some(({ timeLabel }) => timeLabel.length > MAX_START_TIME_LENGTH),
+    rows.some(({ timeLabel }) => timeLabel.length > MAX_TIME_LENGTH),
   );
 
   return days.map(({ date, name, dateLabel, isSynced, rows }, index) => (
@@ -59,21 +68,28 @@ export const AgendaDayList = memo(function AgendaDayList({ days }: { days: Agend
       style={[
         styles.day,
         index > 0 && styles.divider,
-        { height: getDayHeight(rows.length) * scale },
+        scaleStyle(
+          { height: getDayHeight(rows.length), paddingTop: AGENDA_DAY_PADDING },
+          verticalScale,
+        ),
       ]}
     >
       <View style={styles.dayLabel}>
-        <BoardText weight="semibold">{name}</BoardText>
-        <BoardText size="caption" isSecondary>
+        <View style={rowStyle}>
+          <BoardText weight="semibold">{name}</BoardText>
+        </View>
+        <BoardText size="caption" isSecondary style={styles.date}>
           {dateLabel}
         </BoardText>
       </View>
       <View style={styles.rows}>
         {rows.map((row) => (
-          <EventRow key={row.id} row={row} hasWideTime={hasWideTime} />
+          <View key={row.id} style={rowStyle} testID="agenda-row">
+            <EventCells row={row} hasWideTime={hasWideTime} />
+          </View>
         ))}
         {rows.length === 0 && (
-          <View style={styles.row}>
+          <View style={rowStyle}>
             <BoardText isSecondary>{isSynced ? 'No events' : 'Not synced yet'}</BoardText>
           </View>
         )}
@@ -83,11 +99,12 @@ export const AgendaDayList = memo(function AgendaDayList({ days }: { days: Agend
 }, isEqual);
 
 const useStyles = createScaledStyles({
-  day: { flexDirection: 'row', paddingTop: AGENDA_DAY_PADDING },
+  day: { flexDirection: 'row' },
   divider: { borderTopWidth: 1, borderTopColor: BOARD_COLORS.divider },
-  dayLabel: { width: 164, paddingTop: 7, paddingRight: 8 },
+  dayLabel: { width: 164, paddingRight: 8 },
+  date: { marginTop: -9 },
   rows: { flex: 1 },
-  row: { height: AGENDA_ROW_HEIGHT, flexDirection: 'row', alignItems: 'center' },
+  row: { flexDirection: 'row', alignItems: 'center' },
   bar: { width: 6, height: 32, borderRadius: 3, overflow: 'hidden', marginRight: 16 },
   time: { width: 140, fontVariant: ['tabular-nums'] },
   wideTime: { width: 198 },

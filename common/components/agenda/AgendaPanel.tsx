@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { buildAgenda, describeHiddenDays } from '../../board/agenda';
-import { fitAgenda } from '../../board/layout/agendaPages';
+import { fitAgenda, getRowStretch } from '../../board/layout/agendaPages';
 import type { LocaleSettings } from '../../board/locale';
 import type { Schedule } from '../../board/schedule';
 import { buildTimeline } from '../../board/timeline';
@@ -23,14 +23,15 @@ interface AgendaPanelProps {
 export function AgendaPanel({ schedule, daysToShow, nowMs, locale, height }: AgendaPanelProps) {
   const styles = useStyles();
   const days = buildAgenda(schedule, daysToShow, nowMs, locale);
-  const { visibleDays, hiddenDays } = fitAgenda(days, height - TIMELINE_HEIGHT);
+  const listHeight = height - TIMELINE_HEIGHT;
+  const { visibleDays, hiddenDays } = fitAgenda(days, listHeight);
   const moreLabel = describeHiddenDays(hiddenDays, nowMs, locale);
 
   return (
     <Panel style={styles.panel}>
       <TimelineView {...buildTimeline(schedule.events, nowMs, locale)} />
       <View style={styles.days}>
-        <AgendaDayList days={visibleDays} />
+        <AgendaDayList days={visibleDays} stretch={getRowStretch(visibleDays, listHeight)} />
       </View>
       {moreLabel && (
         <View style={styles.footer}>

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { formatDate, formatPastTime } from '../../board/formatting';
+import type { HeaderPosition } from '../../board/layout/boardLayout';
 import { getNextUp } from '../../board/nextUp';
 import { getZonedDate } from '../../board/zonedTime';
 import {
@@ -25,10 +26,10 @@ export function getHeaderHeight({ alert, notices }: BoardContent): number {
 
 interface BoardHeaderProps {
   content: BoardContent;
-  isCentered: boolean;
+  position: HeaderPosition;
 }
 
-export function BoardHeader({ content, isCentered }: BoardHeaderProps) {
+export function BoardHeader({ content, position }: BoardHeaderProps) {
   const styles = useStyles();
   const { nowMs, locale, config, schedule, alert, notices, offlineSinceMs } = content;
   const offlineSince =
@@ -36,7 +37,7 @@ export function BoardHeader({ content, isCentered }: BoardHeaderProps) {
 
   return (
     <View style={styles.header}>
-      <View style={[styles.summary, isCentered && styles.centered]}>
+      <View style={[styles.summary, position === 'center' && styles.center]}>
         <Clock nowMs={nowMs} locale={locale} />
         <BoardText size="date" weight="semibold">
           {formatDate(getZonedDate(nowMs, locale.timeZone), 'full', locale)}
@@ -45,7 +46,7 @@ export function BoardHeader({ content, isCentered }: BoardHeaderProps) {
       </View>
       {alert && <AlertBanner alert={alert} />}
       {notices.length > 0 && <NoticeRow notices={notices} />}
-      <View style={isCentered ? styles.centered : styles.corner}>
+      <View style={styles[position]}>
         <StatusButton offlineSince={offlineSince} />
       </View>
     </View>
@@ -55,6 +56,7 @@ export function BoardHeader({ content, isCentered }: BoardHeaderProps) {
 const useStyles = createScaledStyles({
   header: { gap: PANEL_GAP },
   summary: { height: HEADER_HEIGHT },
-  centered: { alignItems: 'center' },
-  corner: { position: 'absolute', top: 0, right: 0 },
+  center: { alignItems: 'center' },
+  left: { alignItems: 'flex-start' },
+  top: { position: 'absolute', top: 0, right: 0 },
 });

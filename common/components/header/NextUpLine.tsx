@@ -38,5 +38,5 @@ const useStyles = createScaledStyles({
   line: { flexDirection: 'row', alignItems: 'baseline', gap: 14, marginTop: 10, maxWidth: '100%' },
   dot: { width: 14, height: 14, borderRadius: 7, alignSelf: 'center' },
   shrinking: { flexShrink: 1 },
-  sharedTitle: { maxWidth: 260 },
+  sharedTitle: { maxWidth: 236 },
 });

@@ -8,7 +8,7 @@ import { BoardText } from '../BoardText';
 import type { IconName } from '../Icon';
 import { Panel } from '../Panel';
 
-const MIN_STACKED_HEIGHT = 176;
+const MIN_STACKED_HEIGHT = 204;
 
 const BADGE_COLORS: Record<AccessoryTone, { background: string; icon: string }> = {
   idle: { background: BOARD_COLORS.fill, icon: BOARD_COLORS.text },
@@ -37,21 +37,22 @@ export function AccessoryTileView({ name, icon, status, height }: AccessoryTileV
       <View
         style={[
           styles.badge,
+          isStacked && styles.largeBadge,
           isUnreachable && styles.faded,
           { backgroundColor: colors.background },
         ]}
       >
-        <BoardIcon name={icon} size={30} color={colors.icon} />
+        <BoardIcon name={icon} size={isStacked ? 44 : 30} color={colors.icon} />
       </View>
       <View style={styles.text}>
         <BoardText
-          size={isStacked ? 'title' : 'label'}
+          size={isStacked ? 'lead' : 'label'}
           weight={isUnreachable ? 'medium' : 'semibold'}
           isSecondary={isUnreachable}
         >
           {name}
         </BoardText>
-        <BoardText size={isStacked ? 'body' : 'label'} isSecondary>
+        <BoardText size={isStacked ? 'title' : 'label'} isSecondary>
           {status.label}
         </BoardText>
       </View>
@@ -69,7 +70,13 @@ const useStyles = createScaledStyles({
     paddingRight: 10,
     borderRadius: TILE_RADIUS,
   },
-  stackedTile: { flex: 1, justifyContent: 'space-between', padding: 22, borderRadius: TILE_RADIUS },
+  stackedTile: {
+    flex: 1,
+    justifyContent: 'space-between',
+    paddingHorizontal: 26,
+    paddingVertical: 21,
+    borderRadius: TILE_RADIUS,
+  },
   badge: {
     width: 56,
     height: 56,
@@ -77,6 +84,7 @@ const useStyles = createScaledStyles({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  largeBadge: { width: 80, height: 80, borderRadius: 40 },
   faded: { opacity: 0.6 },
   text: { flexShrink: 1 },
 });

@@ -12,6 +12,29 @@ import { WeatherIcon } from './WeatherIcon';
 
 const MIN_HEIGHT_FOR_LARGE_ICONS = 440;
 const MIN_HEIGHT_FOR_DAILY_ROWS = 620;
+const MAX_FOOTER_LINE_LENGTH = 64;
+
+/** A long attribution flows on from the caption over two lines, so that all of it is visible. */
+function Footer({ caption, attribution }: Omit<WeatherContent, 'forecast'>) {
+  const styles = useStyles();
+  if (caption.length + attribution.length > MAX_FOOTER_LINE_LENGTH) {
+    return (
+      <BoardText size="caption" isSecondary numberOfLines={2}>
+        {caption} · {attribution}
+      </BoardText>
+    );
+  }
+  return (
+    <View style={styles.footer}>
+      <BoardText size="caption" isSecondary>
+        {caption}
+      </BoardText>
+      <BoardText size="caption" isSecondary>
+        {attribution}
+      </BoardText>
+    </View>
+  );
+}
 
 export const WeatherPanel = memo(function WeatherPanel({
   forecast: { current, hours, days },
@@ -52,14 +75,7 @@ export const WeatherPanel = memo(function WeatherPanel({
       ) : (
         <DailyColumns days={days} iconSize={iconSize} />
       )}
-      <View style={styles.footer}>
-        <BoardText size="caption" isSecondary>
-          {caption}
-        </BoardText>
-        <BoardText size="caption" isSecondary>
-          {attribution}
-        </BoardText>
-      </View>
+      <Footer caption={caption} attribution={attribution} />
     </Panel>
   );
 }, isEqual);
@@ -77,11 +93,5 @@ const useStyles = createScaledStyles({
   currentRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   hour: { flex: 1, alignItems: 'center' },
   precipitation: { height: 28, color: BOARD_COLORS.accent },
-  // A long attribution takes a line of its own.
-  footer: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: 24,
-  },
+  footer: { flexDirection: 'row', justifyContent: 'space-between' },
 });

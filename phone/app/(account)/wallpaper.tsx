@@ -33,6 +33,7 @@ export default function WallpaperScreen() {
   return (
     <EditorScreen
       title="Wallpaper"
+      pinsPreview
       preview={
         <>
           <BoardPreview />

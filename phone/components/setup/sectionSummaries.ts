@@ -1,6 +1,5 @@
 import type { BoardConfig } from '@mantel/common/board/config';
 import { formatCount, formatMinuteOfDay } from '@mantel/common/board/formatting';
-import { listEnabledPanels } from '@mantel/common/board/layout/boardLayout';
 import type { LocaleSettings } from '@mantel/common/board/locale';
 import { parseTimeOfDay } from '@mantel/common/board/nightMode';
 import { PANELS } from '@mantel/common/constants/panels';
@@ -17,12 +16,10 @@ export function summarizeReminders({ reminderListIds }: BoardConfig, listTitles:
   return listTitles.join(', ') || formatCount(reminderListIds.length, 'list');
 }
 
-export function summarizePanels(config: BoardConfig): string {
-  return (
-    listEnabledPanels(config)
-      .map((key) => PANELS[key].title)
-      .join(', ') || 'Clock only'
-  );
+export function summarizePanels({ panels, rightColumnOrder }: BoardConfig): string {
+  const titles = rightColumnOrder.filter((key) => panels[key]).map((key) => PANELS[key].title);
+  if (titles.length === 0) return panels.agenda ? 'Agenda only' : 'Clock only';
+  return panels.agenda ? titles.join(', ') : `No agenda · ${titles.join(', ')}`;
 }
 
 export function summarizeWallpaper({ wallpaper: { kind, dim, blurPx } }: BoardConfig): string {

@@ -5,6 +5,8 @@ import { MAX_CONTENT_WIDTH, MIN_TABLET_WIDTH, PAGE_MARGIN } from '@/constants/th
 import { createThemedStyles } from '@/hooks/useColors';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
+const MIN_HEIGHT_FOR_PINNED_PREVIEW = 760;
+
 export const CONTENT_STYLE = {
   width: '100%',
   maxWidth: MAX_CONTENT_WIDTH,
@@ -40,19 +42,24 @@ export function ScrollContent({ children }: { children: ReactNode }) {
 export interface ScreenProps extends ScreenHeaderProps {
   /** Above the content on a phone, and beside it on a tablet. */
   preview?: ReactNode;
+  /** Keeps the preview in view while the content scrolls, on a phone that is tall enough. */
+  pinsPreview?: boolean;
   children: ReactNode;
 }
 
-export function Screen({ preview, children, ...headerProps }: ScreenProps) {
+export function Screen({ preview, pinsPreview = false, children, ...headerProps }: ScreenProps) {
   const styles = useStyles();
-  const isSplit = useWindowDimensions().width >= MIN_TABLET_WIDTH && preview !== undefined;
+  const { width, height } = useWindowDimensions();
+  const isSplit = width >= MIN_TABLET_WIDTH && preview !== undefined;
+  const isPinned = !isSplit && pinsPreview && height >= MIN_HEIGHT_FOR_PINNED_PREVIEW;
   return (
     <ScreenFrame>
       <ScreenHeader {...headerProps} />
+      {isPinned && <View style={styles.pinnedPreview}>{preview}</View>}
       <View style={styles.columns}>
         {isSplit && <View style={styles.previewColumn}>{preview}</View>}
         <ScrollContent>
-          {!isSplit && preview}
+          {!isSplit && !isPinned && preview}
           {children}
         </ScrollContent>
       </View>
@@ -65,5 +72,6 @@ const useStyles = createThemedStyles((colors) => ({
   fill: { flex: 1 },
   content: { ...CONTENT_STYLE, flexGrow: 1, gap: 14 },
   columns: { flex: 1, flexDirection: 'row' },
+  pinnedPreview: { ...CONTENT_STYLE, gap: 8, paddingBottom: 12 },
   previewColumn: { flex: 1.25, gap: 14, paddingTop: 2, paddingLeft: PAGE_MARGIN },
 }));

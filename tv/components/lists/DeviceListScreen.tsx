@@ -23,7 +23,7 @@ export function DeviceListScreen({
   return (
     <TvScreen
       title={title}
-      subtitle={'text' in content ? content.text : `${deviceIds.length} on the board`}
+      subtitle={'text' in content ? content.text : `${deviceIds.length} selected`}
     >
       <PagedGrid
         {...gridProps}

@@ -24,14 +24,14 @@ export function PagedGrid<Item>({
 }: PagedGridProps<Item>) {
   const grid = {
     columnCount,
-    tileWidth: divideLength(CONTENT_WIDTH, columnCount),
+    width: CONTENT_WIDTH,
     tileHeight: divideLength(height, rowCount),
-    visibleCount: columnCount * rowCount,
+    cellCount: columnCount * rowCount,
   };
   return (
     <PagedView
       {...pagingProps}
-      pageSize={grid.visibleCount}
+      pageSize={grid.cellCount}
       renderPage={(pageItems) =>
         pageItems.map((item, index) => (
           <TileCell key={getKey(item)} grid={grid} index={index}>

@@ -4,7 +4,8 @@ import { fitTileGrid, getGridHeight, TILE_SHAPES } from '../tileGrid';
 it('leaves the last cell for "+N more" when items overflow', () => {
   expect(fitTileGrid(7, { width: 848, height: 188 }, TILE_SHAPES.home)).toEqual({
     columnCount: 3,
-    tileWidth: 272,
+    width: 848,
+    cellCount: 6,
     tileHeight: 86,
     visibleCount: 5,
   });
@@ -12,7 +13,7 @@ it('leaves the last cell for "+N more" when items overflow', () => {
 
 it('gives a single camera the full width of a tall panel', () => {
   expect(fitTileGrid(1, { width: 848, height: 480 }, TILE_SHAPES.cameras)).toMatchObject({
-    tileWidth: 848,
+    columnCount: 1,
     tileHeight: 480,
   });
 });
@@ -25,12 +26,11 @@ it('fits whole tiles of at least the minimum height in any panel', () => {
       fc.integer({ min: 156, max: 960 }),
       shapeArbitrary,
       (itemCount, height, shape) => {
-        const { visibleCount, columnCount, tileHeight } = fitTileGrid(
+        const { cellCount, columnCount, tileHeight } = fitTileGrid(
           itemCount,
           { width: 848, height },
           shape,
         );
-        const cellCount = visibleCount < itemCount ? visibleCount + 1 : itemCount;
 
         expect(tileHeight).toBeGreaterThanOrEqual(shape.minHeight);
         expect(

@@ -27,7 +27,7 @@ export default function SyncStatusScreen() {
           <Row
             icon="flash"
             title="While Mantel is open"
-            subtitle="Changes made here arrive in a few seconds, and calendar changes within 20."
+            subtitle="Changes made here arrive in a few seconds, and calendar changes within half a minute."
           />
           <Row
             icon="time"
