@@ -19,6 +19,13 @@ const firebaseNodeBuilds = Object.fromEntries(
   ].map((name) => [`^${name}$`, require.resolve(name)]),
 );
 
+function getSetupOptions(...setupNames) {
+  return {
+    setupFiles: ['fetch', ...setupNames].map((name) => `<rootDir>/tests/setup/${name}.ts`),
+    setupFilesAfterEnv: ['<rootDir>/tests/setup/afterEach.ts'],
+  };
+}
+
 /** Runs the components (`*.test.tsx`) and device adapters (`services/`) of `directories`. */
 function createAppProject(app, platform, directories) {
   return {
@@ -28,8 +35,7 @@ function createAppProject(app, platform, directories) {
       `<rootDir>/${directory}/**/*.test.tsx`,
       `<rootDir>/${directory}/services/**/*.test.ts`,
     ]),
-    setupFiles: ['<rootDir>/tests/setup/native.ts', `<rootDir>/tests/setup/${app}.ts`],
-    setupFilesAfterEnv: ['<rootDir>/tests/setup/afterEach.ts'],
+    ...getSetupOptions('native', app),
     moduleNameMapper: { ...firebaseNodeBuilds, '^@/(.*)$': `<rootDir>/${app}/$1` },
     transformIgnorePatterns,
   };
@@ -42,8 +48,7 @@ module.exports = {
     {
       displayName: 'node',
       testMatch: ['<rootDir>/**/*.test.ts'],
-      setupFiles: ['<rootDir>/tests/setup/properties.ts'],
-      setupFilesAfterEnv: ['<rootDir>/tests/setup/afterEach.ts'],
+      ...getSetupOptions('properties'),
       testPathIgnorePatterns: ['/node_modules/', '/services/', '<rootDir>/tests/native/'],
       transformIgnorePatterns,
     },

@@ -2,15 +2,12 @@ import '@expo/metro-runtime';
 import * as Calendar from 'expo-calendar';
 import { openSettings } from 'expo-linking';
 import { Platform } from 'react-native';
-import { writeAcknowledgement } from '@mantel/common/firebase/acknowledgementService';
-import { fetchSnapshot } from '@mantel/common/firebase/boardReadService';
 import { createFakeCalendarApi } from '@mantel/dev-common/calendar/fakeCalendar';
 import { createDevServices, getScenario, IS_BROWSER } from '@mantel/dev-common/devServices';
 import { createFakePhotoLibrary } from '@mantel/dev-common/fakePhotoLibrary';
 import { SOURCE_INSTALLATION_ID } from '@mantel/dev-common/household';
 import { registerDevApp } from '@mantel/dev-common/registerDevApp';
-import { signInAs, signInToHomes } from '@mantel/dev-common/signInSteps';
-import { waitUntil } from '@mantel/dev-common/waitUntil';
+import { signInAs } from '@mantel/dev-common/signInSteps';
 import { NativeTimePicker } from '@/components/ui/NativeTimePicker';
 import { PhoneApp } from '@/PhoneApp';
 import { registerBackgroundTask } from '@/services/backgroundTask';
@@ -18,25 +15,10 @@ import { createCalendarSource } from '@/services/createCalendarSource';
 import { decodeImage } from '@/services/decodeImage';
 import type { PhoneServices } from '@/services/phoneServices';
 import { photoLibrary } from '@/services/photoLibrary';
-import {
-  createPhoneAccountStore,
-  publishInBackground,
-  type PhoneSession,
-} from '@/sync/phoneSession';
+import { createPhoneAccountStore, publishInBackground } from '@/sync/phoneSession';
 import { BrowserTimePicker } from './BrowserTimePicker';
+import { preparePhoneSession } from './preparePhoneSession';
 import { SCENARIOS, type PhoneScenario } from './scenarios';
-
-async function acknowledgeFromTvs({ sync, database }: PhoneSession): Promise<void> {
-  await sync.publishChanges();
-  const configUpdatedAt = sync.settingsStore.getState().config?.updatedAt ?? '';
-  const snapshotGeneratedAt = (await fetchSnapshot(database))?.generatedAt;
-  await writeAcknowledgement(database, 'tv-1', {
-    name: 'Living Room TV',
-    configUpdatedAt,
-    snapshotGeneratedAt,
-  });
-  await writeAcknowledgement(database, 'tv-2', { name: 'Bedroom TV', configUpdatedAt });
-}
 
 async function startScenario(scenario: PhoneScenario): Promise<PhoneServices> {
   const {
@@ -66,16 +48,7 @@ async function startScenario(scenario: PhoneScenario): Promise<PhoneServices> {
       ? async () => alert('On a phone, this opens Settings.')
       : openSettings,
   };
-  if (!email) return services;
-
-  const session = await signInAs(services, email);
-  session.preferences.setState({ hasCompletedWelcome: !scenario.showsWelcome });
-  if (scenario.faultyCloud) return services;
-
-  session.sync.setAppActive(true);
-  await waitUntil(() => session.sync.settingsStore.getState().config);
-  if (!scenario.isSignedOutOfHomes) await signInToHomes(session.home);
-  if (scenario.hasTvs) await acknowledgeFromTvs(session);
+  if (email) await preparePhoneSession(await signInAs(services, email), scenario);
   return services;
 }
 

@@ -15,7 +15,7 @@ export interface PhoneScenario extends Scenario {
   hasTvs?: boolean;
 }
 
-export const SCENARIOS: Record<string, PhoneScenario> = {
+export const SCENARIOS = {
   default: { account: 'shared' },
   'fresh-install': {
     account: 'none',
@@ -71,4 +71,4 @@ export const SCENARIOS: Record<string, PhoneScenario> = {
       household.config.accessoryIds.splice(HEAVY_SIZE.accessoryCount);
     },
   },
-};
+} satisfies Record<string, PhoneScenario>;

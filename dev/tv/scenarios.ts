@@ -80,7 +80,7 @@ function addLongTitles({ calendar }: Household): void {
   );
 }
 
-export const SCENARIOS: Record<string, TvScenario> = {
+export const SCENARIOS = {
   default: { account: 'shared' },
   'fresh-install': { account: 'none' },
   waiting: { account: 'empty' },
@@ -191,4 +191,4 @@ export const SCENARIOS: Record<string, TvScenario> = {
   'cameras-home': createPanelScenario('cameras', 'home'),
   'no-agenda': createPanelScenario('reminders', 'weather', 'cameras', 'home'),
   'no-weather': createPanelScenario('agenda', 'reminders', 'cameras', 'home'),
-};
+} satisfies Record<string, TvScenario>;
