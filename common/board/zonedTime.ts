@@ -14,7 +14,7 @@ function getWallClockFormat(timeZone: string): Intl.DateTimeFormat {
     formatsByTimeZone.get(timeZone) ??
     new Intl.DateTimeFormat('en-US', {
       timeZone,
-      hour12: false,
+
       year: 'numeric',
       month: 'numeric',
       day: 'numeric',
@@ -26,10 +26,13 @@ function getWallClockFormat(timeZone: string): Intl.DateTimeFormat {
 }
 
 function getUtcOffsetMs(instantMs: number, timeZone: string): number {
-  const fields = getWallClockFormat(timeZone).format(instantMs).split(/\D+/).map(Number);
-  const [month = 1, day = 1, year = 0, hour = 0, minute = 0] = fields;
-  // With `hour12: false`, some engines print midnight as hour 24.
-  const wallClockMs = Date.UTC(year, month - 1, day, hour % 24, minute);
+  const text = getWallClockFormat(timeZone).format(instantMs);
+  const [month = 1, day = 1, year = 0, printedHour = 0, minute = 0] = text.split(/\D+/).map(Number);
+  // Hermes formats through the system, whose 24-hour setting can remove the AM or PM.
+  const hour = /[AP]M/.test(text)
+    ? (printedHour % 12) + (text.includes('PM') ? 12 : 0)
+    : printedHour;
+  const wallClockMs = Date.UTC(year, month - 1, day, hour, minute);
   return wallClockMs - Math.floor(instantMs / MINUTE_MS) * MINUTE_MS;
 }
 

@@ -1,4 +1,5 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+// The zod resolver would add all of zod 4 to the bundle.
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useForm, type DefaultValues } from 'react-hook-form';
 import type { z } from 'zod/v3';
 
@@ -17,7 +18,7 @@ export function useSubmitForm<Values extends Record<string, string>>({
   describeError = String,
 }: SubmitFormOptions<Values>) {
   const { control, formState, handleSubmit, setError } = useForm<Values>({
-    resolver: zodResolver(schema),
+    resolver: standardSchemaResolver(schema),
     defaultValues,
     // On a TV, focusing a field opens a keyboard that covers the error.
     shouldFocusError: false,

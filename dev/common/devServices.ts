@@ -7,10 +7,10 @@ import type { CommonServices } from '@mantel/common/services/commonServices';
 import { createDeviceServices } from '@mantel/common/services/deviceServices';
 import { secureStorage } from '@mantel/common/services/secureStorage';
 import porchVideo from './assets/porch.mp4';
-import { registerDevControls } from './devControls';
+import { createFakeControls, registerDevControls } from './devControls';
 import { createEmulatorClient } from './emulatorClient';
 import { createFakeEnvironment } from './fakeEnvironment';
-import { createHousehold, type Household } from './household';
+import { createHousehold, resizeHousehold, type Household } from './household';
 import { createMemoryStorage } from './memoryStorage';
 import type { Scenario } from './scenario';
 import { seedAccount } from './seedAccount';
@@ -44,6 +44,8 @@ async function prepareAccount({ account }: Scenario, household: Household): Prom
 /** Returns the services for `scenario`, and the address of the account to sign in to, if any. */
 export async function createDevServices(scenario: Scenario, deviceName: string) {
   const household = createHousehold();
+  const size = urlParameters.get('size');
+  if (size) resizeHousehold(household, JSON.parse(size));
   scenario.editHousehold?.(household);
   const email = await prepareAccount(scenario, household);
 
@@ -57,7 +59,7 @@ export async function createDevServices(scenario: Scenario, deviceName: string) 
     Asset.fromModule(porchVideo).uri,
   );
   scenario.editEnvironment?.(environment);
-  registerDevControls(environment);
+  registerDevControls(createFakeControls(environment));
 
   const services: CommonServices = {
     ...deviceServices,

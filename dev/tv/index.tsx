@@ -1,4 +1,6 @@
 import '@expo/metro-runtime';
+import type { PanelKey } from '@mantel/common/board/config';
+import { registerDevControls } from '@mantel/dev-common/devControls';
 import { createDevServices, getScenario, IS_BROWSER } from '@mantel/dev-common/devServices';
 import { SAMPLE_LOCATION } from '@mantel/dev-common/household';
 import { registerDevApp } from '@mantel/dev-common/registerDevApp';
@@ -10,7 +12,14 @@ import { createTvAccountStore } from '@/sync/tvSession';
 import { TvApp } from '@/TvApp';
 import { createKeyboardRemote } from './keyboardRemote';
 import { prepareTvSession } from './prepareTvSession';
-import { SCENARIOS, type TvScenario } from './scenarios';
+import { SCENARIOS, selectPanels, type TvScenario } from './scenarios';
+
+/** Tries a combination of panels on this TV alone, until the next publish. */
+function showPanels({ accountStore }: TvServices, panelKeys: PanelKey[]): void {
+  accountStore.getState().session?.boardStore.setState(({ config }) => ({
+    config: config && { ...config, panels: selectPanels(panelKeys) },
+  }));
+}
 
 async function startScenario(scenario: TvScenario): Promise<TvServices> {
   const {
@@ -25,6 +34,7 @@ async function startScenario(scenario: TvScenario): Promise<TvServices> {
     remoteControl: IS_BROWSER ? createKeyboardRemote() : remoteControl,
     getTvCoordinates: IS_BROWSER ? async () => ({ latitude, longitude }) : getTvCoordinates,
   };
+  registerDevControls({ showPanels: (...keys) => showPanels(services, keys) });
   if (email) await prepareTvSession(await signInAs(services, email), scenario, environment);
   return services;
 }

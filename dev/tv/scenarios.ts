@@ -38,19 +38,14 @@ function getPastMs(minuteCount: number): number {
   return Date.now() - minuteCount * MINUTE_MS;
 }
 
+export function selectPanels(enabledKeys: PanelKey[]): Record<PanelKey, boolean> {
+  const panels = { agenda: false, reminders: false, weather: false, cameras: false, home: false };
+  enabledKeys.forEach((key) => (panels[key] = true));
+  return panels;
+}
+
 function createPanelScenario(...enabledKeys: PanelKey[]): TvScenario {
-  return {
-    editHousehold({ config }) {
-      config.panels = {
-        agenda: false,
-        reminders: false,
-        weather: false,
-        cameras: false,
-        home: false,
-      };
-      enabledKeys.forEach((key) => (config.panels[key] = true));
-    },
-  };
+  return { editHousehold: ({ config }) => (config.panels = selectPanels(enabledKeys)) };
 }
 
 function unlockDoors({ mainHub }: FakeEnvironment, ...names: string[]): void {

@@ -1,7 +1,7 @@
 export type Direction = 'up' | 'down' | 'left' | 'right';
 
 /** A sideways gap counts this many times as much as the gap in the direction of travel. */
-const SIDEWAYS_WEIGHT = 3;
+const SIDEWAYS_WEIGHT = 13;
 
 function getGaps(from: DOMRect, to: DOMRect): Record<Direction, number> {
   return {

@@ -1,4 +1,5 @@
 import { EventEmitter } from 'node:events';
+import type { VideoSource } from 'expo-video';
 
 export { View as VideoView } from 'react-native';
 
@@ -7,14 +8,18 @@ export const playerEvents = new EventEmitter();
 export const player = {
   muted: false,
   play: jest.fn(),
-  replaceAsync: jest.fn(async () => undefined),
+  source: null as VideoSource,
   addListener(eventName: string, listener: () => void) {
     playerEvents.on(eventName, listener);
     return { remove: () => playerEvents.off(eventName, listener) };
   },
 };
 
-export function useVideoPlayer(_source: null, configurePlayer: (newPlayer: typeof player) => void) {
+export function useVideoPlayer(
+  source: VideoSource,
+  configurePlayer: (newPlayer: typeof player) => void,
+) {
+  player.source = source;
   configurePlayer(player);
   return player;
 }

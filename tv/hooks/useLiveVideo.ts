@@ -1,4 +1,4 @@
-import { useVideoPlayer } from 'expo-video';
+import { useVideoPlayer, type VideoSource } from 'expo-video';
 import { useEffect, useState } from 'react';
 import { useSession } from './useSession';
 
@@ -9,39 +9,33 @@ export type LiveStatus = 'loading' | 'playing' | 'failed';
 export function useLiveVideo(cameraId: string) {
   const { homeHub } = useSession().home;
   const [status, setStatus] = useState<LiveStatus>('loading');
-  const hasFailed = status === 'failed';
-  const player = useVideoPlayer(null, (newPlayer) => {
+  const [stream, setStream] = useState<VideoSource>(null);
+  const source = status === 'failed' ? null : stream;
+  const player = useVideoPlayer(source, (newPlayer) => {
     newPlayer.muted = true;
     // On Apple TV the default mode would stop the household's music.
     newPlayer.audioMixingMode = 'mixWithOthers';
   });
 
   useEffect(() => {
-    if (hasFailed) return void player.replaceAsync(null);
-    let isCancelled = false;
+    homeHub.getLiveUrl(cameraId).then(
+      ({ url, contentType }) => setStream({ uri: url, contentType }),
+      () => setStatus('failed'),
+    );
+  }, [homeHub, cameraId]);
+
+  useEffect(() => {
+    if (!source) return;
     const subscriptions = [
       player.addListener('statusChange', (event) => {
         if (event.status === 'error') setStatus('failed');
         else setStatus(event.status === 'readyToPlay' ? 'playing' : 'loading');
       }),
-      player.addListener('playToEnd', () => {
-        // Android also reports the end of the empty source that the player starts with.
-        setStatus((previous) => (previous === 'playing' ? 'failed' : previous));
-      }),
+      player.addListener('playToEnd', () => setStatus('failed')),
     ];
-
-    async function startStream(): Promise<void> {
-      const { url, contentType } = await homeHub.getLiveUrl(cameraId);
-      if (!isCancelled) await player.replaceAsync({ uri: url, contentType });
-      if (!isCancelled) player.play();
-    }
-    startStream().catch(() => setStatus('failed'));
-
-    return () => {
-      isCancelled = true;
-      subscriptions.forEach((subscription) => subscription.remove());
-    };
-  }, [homeHub, cameraId, player, hasFailed]);
+    player.play();
+    return () => subscriptions.forEach((subscription) => subscription.remove());
+  }, [player, source]);
 
   useEffect(() => {
     if (status !== 'loading') return;
@@ -49,5 +43,5 @@ export function useLiveVideo(cameraId: string) {
     return () => clearTimeout(timer);
   }, [status]);
 
-  return { player, status };
+  return { player: source ? player : null, status };
 }

@@ -32,7 +32,7 @@ export default function LiveCameraScreen() {
 
   return (
     <View style={styles.screen}>
-      {status !== 'failed' && (
+      {player && (
         <VideoView
           testID="live-video"
           player={player}
