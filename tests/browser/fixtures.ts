@@ -1,10 +1,9 @@
 import { test as baseTest, expect, type Locator, type Page } from '@playwright/test';
 import { createHousehold, type Household } from '@mantel/dev-common/household';
 import { getAppUrl, type AppName } from '@mantel/dev-common/ports';
+import { VIEWPORTS } from '../../dev/chromium';
 import { runCleanup } from '../support/cleanup';
 import { createCloud, type TestCloud } from '../support/testCloud';
-
-export const VIEWPORTS = { phone: { width: 390, height: 844 }, tv: { width: 1920, height: 1080 } };
 
 interface Fixtures {
   household: Household;

@@ -3,14 +3,21 @@ import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
 
 export const LOOPBACK_HOST = '127.0.0.1';
 
-/** `refused` resets every connection; `blackHole` accepts connections and discards their data. */
-export type NetworkMode = 'online' | 'refused' | 'blackHole';
+export type NetworkMode =
+  | 'online'
+  /** Resets every connection. */
+  | 'refused'
+  /** Accepts connections and discards their data. */
+  | 'blackHole'
+  /** Serves new connections, while the existing ones stay silent. */
+  | 'halfOpen';
 
 export type FaultProxy = Awaited<ReturnType<typeof startFaultProxy>>;
 
 /** Starts a TCP proxy on loopback, in front of `targetPort` on loopback. */
 export async function startFaultProxy(targetPort: number) {
   const sockets = new Set<Socket>();
+  let silentSockets = new Set<Socket>();
   let mode: NetworkMode = 'online';
   const byteCounts = { sent: 0, received: 0 };
 
@@ -21,7 +28,7 @@ export async function startFaultProxy(targetPort: number) {
   ): void {
     sockets.add(source);
     source.on('data', (data) => {
-      if (mode !== 'online') return;
+      if (mode === 'blackHole' || silentSockets.has(source)) return;
       byteCounts[direction] += data.length;
       destination.write(data);
     });
@@ -49,7 +56,8 @@ export async function startFaultProxy(targetPort: number) {
     byteCounts,
     setMode(newMode: NetworkMode): void {
       // A connection that has lost data cannot resume.
-      if (newMode === 'refused' || mode === 'blackHole') destroySockets();
+      if (newMode === 'halfOpen') silentSockets = new Set(sockets);
+      else if (newMode === 'refused' || mode === 'blackHole') destroySockets();
       mode = newMode;
     },
     stopProxy(): void {
