@@ -1,6 +1,6 @@
 const { transformIgnorePatterns: expoIgnorePatterns } = require('jest-expo/jest-preset');
 
-const ESM_ONLY_PACKAGES = ['p-timeout', 'react-error-boundary', 'reanimated-color-picker'];
+const ESM_ONLY_PACKAGES = ['p-timeout', 'react-error-boundary'];
 const transformIgnorePatterns = expoIgnorePatterns.map((pattern) =>
   pattern.replace('(?!(', `(?!(${ESM_ONLY_PACKAGES.join('|')}|`),
 );

@@ -1,5 +1,4 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
-import ColorPicker from 'reanimated-color-picker';
 import { createFakePhotoLibrary } from '@mantel/dev-common/fakePhotoLibrary';
 import type { DecodedImage } from '@/sync/encodeWallpaper';
 import { advanceTime, pressButton } from '../../tests/support/renderRoutes';
@@ -58,12 +57,12 @@ describe('a gradient', () => {
     const { getConfig } = await renderSection('Wallpaper', 'gradient');
     await pressButton(/^End colour/);
 
-    fireEvent(screen.UNSAFE_getByType(ColorPicker), 'changeJS', { hex: '#12ab34' });
+    fireEvent(await screen.findByLabelText('Hue'), 'valueChange', 120);
     await pressButton('Use this colour');
 
     expect(getConfig()?.wallpaper.gradientStops).toEqual([
       { color: '#0F2452', position: 0 },
-      { color: '#12AB34', position: 1 },
+      { color: '#8BC98B', position: 1 },
     ]);
   });
 });

@@ -8,7 +8,7 @@ export function useRemoteIdle(timeoutMs: number, { startsIdle = false } = {}): b
 
   useEffect(() => {
     const startTimer = () => setTimeout(() => setIsIdle(true), timeoutMs);
-    let timer = startTimer();
+    let timer = startsIdle ? undefined : startTimer();
     const unsubscribeFromKeys = remoteControl.subscribeToKeys(() => {
       setIsIdle(false);
       clearTimeout(timer);
@@ -18,7 +18,7 @@ export function useRemoteIdle(timeoutMs: number, { startsIdle = false } = {}): b
       clearTimeout(timer);
       unsubscribeFromKeys();
     };
-  }, [remoteControl, timeoutMs]);
+  }, [remoteControl, timeoutMs, startsIdle]);
 
   return isIdle;
 }

@@ -1,14 +1,11 @@
+import { colord, type HsvColor } from 'colord';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import ColorPicker, { HueSlider, Panel1 } from 'reanimated-color-picker';
 import { RADII } from '@/constants/theme';
 import { AppButton } from '../ui/AppButton';
 import { AppDialog } from '../ui/AppDialog';
 import { AppText } from '../ui/AppText';
-
-export function ColorSwatch({ color }: { color: string }) {
-  return <View style={[styles.swatch, { backgroundColor: color }]} />;
-}
+import { ColorPicker } from './ColorPicker';
 
 interface ColorDialogProps {
   title: string;
@@ -18,29 +15,30 @@ interface ColorDialogProps {
 }
 
 export function ColorDialog({ title, initialColor, onSelect, onClose }: ColorDialogProps) {
-  const [color, setColor] = useState(initialColor);
+  // Kept as HSV, because a grey or black has no hue to recover from its hex value.
+  const [editedColor, setEditedColor] = useState<HsvColor>();
+  const hexColor = colord(editedColor ?? initialColor)
+    .toHex()
+    .toUpperCase();
 
   function handleSelect(): void {
-    onSelect(color);
+    onSelect(hexColor);
     onClose();
   }
 
   return (
     <AppDialog title={title} onClose={onClose}>
-      <ColorPicker
-        value={initialColor}
-        boundedThumb
-        thumbSize={30}
-        sliderThickness={30}
-        onChangeJS={({ hex }) => setColor(hex.slice(0, '#RRGGBB'.length).toUpperCase())}
-        style={styles.picker}
-      >
-        <Panel1 style={styles.panel} />
-        <HueSlider style={styles.hueSlider} />
-      </ColorPicker>
       <View style={styles.result}>
-        <ColorSwatch color={color} />
-        <AppText variant="label">{color}</AppText>
+        <View style={[styles.swatch, { backgroundColor: hexColor }]} />
+        <AppText variant="label" style={styles.hexText}>
+          {hexColor}
+        </AppText>
+      </View>
+      <View style={styles.picker}>
+        <ColorPicker
+          color={editedColor ?? colord(initialColor).toHsv()}
+          onChange={setEditedColor}
+        />
       </View>
       <AppButton label="Use this colour" onPress={handleSelect} />
     </AppDialog>
@@ -48,9 +46,8 @@ export function ColorDialog({ title, initialColor, onSelect, onClose }: ColorDia
 }
 
 const styles = StyleSheet.create({
-  swatch: { width: 36, height: 36, borderRadius: RADII.control },
-  picker: { gap: 16 },
-  panel: { height: 180, borderRadius: RADII.control },
-  hueSlider: { borderRadius: 15 },
-  result: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  result: { flexDirection: 'row', alignItems: 'center', gap: 14 },
+  swatch: { flex: 1, height: 64, borderRadius: RADII.control },
+  hexText: { minWidth: 80 },
+  picker: { gap: 14, marginBottom: 14 },
 });

@@ -2,11 +2,12 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MAX_ANGLE_DEG } from '@mantel/common/board/wallpaper';
 import { createGradientStops } from '@/constants/gradientPresets';
+import { RADII } from '@/constants/theme';
 import { useConfig, useSession } from '@/hooks/useSession';
 import { ListCard } from '../ui/Card';
 import { LinkRow } from '../ui/Row';
 import { SliderField } from '../ui/SliderField';
-import { ColorDialog, ColorSwatch } from './ColorDialog';
+import { ColorDialog } from './ColorDialog';
 
 interface ColorRowProps {
   title: string;
@@ -21,7 +22,7 @@ function ColorRow({ title, color, onSelect }: ColorRowProps) {
       <LinkRow
         title={title}
         subtitle={color}
-        leading={<ColorSwatch color={color} />}
+        leading={<View style={[styles.swatch, { backgroundColor: color }]} />}
         onPress={() => setIsPicking(true)}
       />
       {isPicking && (
@@ -72,5 +73,6 @@ export function CustomGradient() {
 }
 
 const styles = StyleSheet.create({
+  swatch: { width: 36, height: 36, borderRadius: RADII.control },
   angle: { padding: 16 },
 });
