@@ -1,3 +1,4 @@
+const { availableParallelism } = require('node:os');
 const { transformIgnorePatterns: expoIgnorePatterns } = require('jest-expo/jest-preset');
 
 const ESM_ONLY_PACKAGES = ['p-timeout', 'react-error-boundary'];
@@ -44,6 +45,8 @@ function createAppProject(app, platform, directories) {
 module.exports = {
   // With a cold cache, the first screen test of a project transforms React Native.
   testTimeout: 180_000,
+  // Most tests wait for the emulators, so two workers help even on two cores.
+  maxWorkers: Math.max(2, availableParallelism() - 1),
   projects: [
     {
       displayName: 'node',

@@ -48,11 +48,15 @@ const REFUSAL_MESSAGES: Record<string, string> = {
   'auth/too-many-requests': 'Too many attempts. Wait a few minutes, then try again',
 };
 
+/** An error that does not come from Auth is a Firestore request that failed or timed out. */
+export function isNetworkFailure(error: unknown): boolean {
+  const code = getFirebaseErrorCode(error);
+  return !code?.startsWith('auth/') || code === 'auth/network-request-failed';
+}
+
 /** Returns the cause of a failed account request, for the user. */
 export function describeAccountError(error: unknown): string {
-  const code = getFirebaseErrorCode(error);
-  if (!code?.startsWith('auth/') || code === 'auth/network-request-failed') {
-    return 'No connection. Check your network, then try again';
-  }
+  if (isNetworkFailure(error)) return 'No connection. Check your network, then try again';
+  const code = getFirebaseErrorCode(error) ?? '';
   return REFUSAL_MESSAGES[code] ?? `The request was refused (${code})`;
 }

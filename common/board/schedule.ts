@@ -10,7 +10,7 @@ export interface Schedule {
   rangeEnd: string | null;
 }
 
-export const EMPTY_SCHEDULE: Schedule = { events: [], reminders: [], rangeEnd: null };
+const EMPTY_SCHEDULE: Schedule = { events: [], reminders: [], rangeEnd: null };
 
 /** Config arrives before its snapshot, so `snapshot` can belong to an earlier selection. */
 export function buildSchedule(config: BoardConfig, snapshot: Snapshot | null): Schedule {

@@ -3,38 +3,10 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 import { DAY_MS, MINUTE_MS } from '../constants/time';
+import { getUtcOffsetMs } from './utcOffset';
 
 // Every function takes an explicit `timeZone`, because Hermes caches the system's zone at start.
 // A date is a `YYYY-MM-DD` string.
-
-const formatsByTimeZone = new Map<string, Intl.DateTimeFormat>();
-
-function getWallClockFormat(timeZone: string): Intl.DateTimeFormat {
-  const format =
-    formatsByTimeZone.get(timeZone) ??
-    new Intl.DateTimeFormat('en-US', {
-      timeZone,
-
-      year: 'numeric',
-      month: 'numeric',
-      day: 'numeric',
-      hour: 'numeric',
-      minute: 'numeric',
-    });
-  formatsByTimeZone.set(timeZone, format);
-  return format;
-}
-
-function getUtcOffsetMs(instantMs: number, timeZone: string): number {
-  const text = getWallClockFormat(timeZone).format(instantMs);
-  const [month = 1, day = 1, year = 0, printedHour = 0, minute = 0] = text.split(/\D+/).map(Number);
-  // Hermes formats through the system, whose 24-hour setting can remove the AM or PM.
-  const hour = /[AP]M/.test(text)
-    ? (printedHour % 12) + (text.includes('PM') ? 12 : 0)
-    : printedHour;
-  const wallClockMs = Date.UTC(year, month - 1, day, hour, minute);
-  return wallClockMs - Math.floor(instantMs / MINUTE_MS) * MINUTE_MS;
-}
 
 /** Returns the date that a clock in `timeZone` shows at `instantMs`. */
 export function getZonedDate(instantMs: number, timeZone: string): string {

@@ -9,6 +9,10 @@ export function waitForDuration(durationMs: number): Promise<void> {
   return new Promise((resolve) => setRealTimeout(resolve, durationMs));
 }
 
+export function waitIndefinitely(): Promise<never> {
+  return new Promise(() => undefined);
+}
+
 /** Resolves with the first truthy result of `getValue`. */
 export async function waitUntil<Value>(
   getValue: () => Value | Promise<Value>,

@@ -43,6 +43,7 @@ export const SCENARIOS = {
     editEnvironment: ({ calendar }) =>
       (calendar.permissions = { event: 'denied', reminder: 'denied' }),
   },
+  loading: { editEnvironment: ({ calendar }) => (calendar.isStalled = true) },
   'read-error': { editEnvironment: ({ calendar }) => (calendar.isFailing = true) },
   'no-calendars': {
     account: 'empty',

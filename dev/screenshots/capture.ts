@@ -2,7 +2,7 @@ import { expect, type Page } from '@playwright/test';
 import { getAppUrl, type AppName } from '../common/ports';
 
 /** Friday 14 May 2027, 3:35 PM in the browser's time zone. */
-export const SCREENSHOT_TIME = '2027-05-14T15:35:00-07:00';
+const SCREENSHOT_TIME = '2027-05-14T15:35:00-07:00';
 const OUTPUT_DIRECTORY = 'screenshots';
 const ANIMATION_DURATION_MS = 700;
 

@@ -1,4 +1,5 @@
 import { test, type Page } from '@playwright/test';
+import duskPhoto from '../common/assets/duskPhoto.json';
 import { HUB_PASSWORD, HUB_USERNAME, TEST_EMAIL } from '../common/testLogins';
 import { openScenario, saveScreenshot } from './capture';
 
@@ -22,12 +23,23 @@ function fillField(label: string, text: string): Step {
   return (page) => page.getByLabel(label, { exact: true }).last().fill(text);
 }
 
-async function pickUnreadablePhoto(page: Page): Promise<void> {
-  const chooserPromise = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Change photo' }).click();
-  await (
-    await chooserPromise
-  ).setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('text') });
+function pickPhoto(base64: string): Step {
+  return async (page) => {
+    const chooserPromise = page.waitForEvent('filechooser');
+    await page.getByRole('button', { name: 'Change photo' }).click();
+    const chooser = await chooserPromise;
+    await chooser.setFiles({
+      name: 'photo.jpg',
+      mimeType: 'image/jpeg',
+      buffer: Buffer.from(base64, 'base64'),
+    });
+  };
+}
+
+function stallImageEncoding(page: Page): Promise<void> {
+  return page.evaluate(() => {
+    HTMLCanvasElement.prototype.toBlob = () => undefined;
+  });
 }
 
 const ADD_HOME: Step[] = [selectMenuItem('Homes'), 'Add a home'];
@@ -69,6 +81,7 @@ const SCREENSHOTS: [name: string, scenario: string, ...steps: Step[]][] = [
   ],
   ['calendars-undetermined', 'new-account', 'Calendars'],
   ['calendars-denied', 'denied', 'Calendars'],
+  ['calendars-loading', 'loading', 'Calendars'],
   ['calendars-error', 'read-error', 'Calendars'],
   ['calendars-empty', 'no-calendars', 'Calendars'],
   ['calendars-android', 'android', 'Calendars'],
@@ -76,7 +89,8 @@ const SCREENSHOTS: [name: string, scenario: string, ...steps: Step[]][] = [
   ['reminders-android', 'android', 'Reminders'],
   ['panels', 'board', 'Panels'],
   ['wallpaper-photo', 'two-tvs', 'Wallpaper'],
-  ['wallpaper-unreadable', 'board', 'Wallpaper', pickUnreadablePhoto],
+  ['wallpaper-unreadable', 'board', 'Wallpaper', pickPhoto('AAAA')],
+  ['wallpaper-progress', 'board', 'Wallpaper', stallImageEncoding, pickPhoto(duskPhoto.jpegBase64)],
   [
     'wallpaper-no-photo',
     'gradient',

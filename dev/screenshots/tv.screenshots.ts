@@ -40,6 +40,11 @@ const SCREENSHOTS: Screenshot[] = [
     scenario: 'no-live-video',
     openScreen: (page) => selectControls(page, 'Garden camera'),
   },
+  {
+    name: 'live-camera-loading',
+    scenario: 'loading',
+    openScreen: (page) => selectControls(page, 'Driveway camera'),
+  },
   { name: 'status', scenario: 'alerts', openScreen: (page) => selectControls(page, /^Status/) },
   {
     name: 'settings',

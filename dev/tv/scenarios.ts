@@ -11,6 +11,7 @@ import {
   UNREACHABLE_CLOUD,
   type Scenario,
 } from '@mantel/dev-common/scenario';
+import { waitIndefinitely } from '@mantel/dev-common/waitUntil';
 
 export interface TvScenario extends Scenario {
   hasNoLocation?: boolean;
@@ -172,7 +173,13 @@ export const SCENARIOS = {
       weatherSource.isFailing = true;
     },
   },
-  'no-live-video': { editEnvironment: ({ mainHub }) => mainHub.disableLiveVideo() },
+  loading: {
+    editEnvironment({ weatherSource, mainHub }) {
+      weatherSource.fetchWeather = waitIndefinitely;
+      mainHub.setLiveVideo('stalled');
+    },
+  },
+  'no-live-video': { editEnvironment: ({ mainHub }) => mainHub.setLiveVideo('failing') },
   night: { editHousehold: enableNightModeAllDay },
   'night-alert': {
     editHousehold: enableNightModeAllDay,

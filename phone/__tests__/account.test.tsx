@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createUniqueEmail, TEST_PASSWORD } from '@mantel/dev-common/testLogins';
-import { fillFields, pressButton } from '../../tests/support/renderRoutes';
+import { advanceTime, fillFields, pressButton } from '../../tests/support/renderRoutes';
 import { createCloud } from '../../tests/support/testCloud';
 import { layOutPreview, renderPhone, selectMenuItem } from './renderPhone';
 
@@ -29,13 +29,17 @@ describe('sign-in', () => {
     expect(screen.getByLabelText('Password')).toHaveDisplayValue('wrong-password');
   });
 
-  it('names a missing connection', async () => {
+  it('is retried after a missing connection', async () => {
     const { cloud, phone } = await renderPhone('fresh-install');
     phone.setNetworkMode('refused');
 
     await submitSignIn(cloud.email);
 
-    expect(await screen.findByText(/No connection/)).toBeVisible();
+    await screen.findByText('Offline — will retry · No connection');
+    phone.setNetworkMode('online');
+    await advanceTime(10_000);
+
+    expect(await screen.findByText('Let’s fill your board')).toBeVisible();
   });
 
   it.each([

@@ -1,5 +1,10 @@
 import * as ImagePicker from 'expo-image-picker';
-import { getPermissionStatus, type PermissionStatus } from './permissionStatus';
+import { Platform } from 'react-native';
+import {
+  getPermissionStatus,
+  type PermissionResponse,
+  type PermissionStatus,
+} from './permissionStatus';
 
 export interface PhotoLibrary {
   getPermission(): Promise<PermissionStatus>;
@@ -10,11 +15,16 @@ export interface PhotoLibrary {
   getInterruptedPick(): Promise<string | null>;
 }
 
+/** Android's picker needs no permission, so the app declares none that could be requested. */
+async function readPermission(
+  getResponse: () => Promise<PermissionResponse>,
+): Promise<PermissionStatus> {
+  return Platform.OS === 'android' ? 'granted' : getPermissionStatus(await getResponse());
+}
+
 export const photoLibrary: PhotoLibrary = {
-  getPermission: async () =>
-    getPermissionStatus(await ImagePicker.getMediaLibraryPermissionsAsync()),
-  requestPermission: async () =>
-    getPermissionStatus(await ImagePicker.requestMediaLibraryPermissionsAsync()),
+  getPermission: () => readPermission(ImagePicker.getMediaLibraryPermissionsAsync),
+  requestPermission: () => readPermission(ImagePicker.requestMediaLibraryPermissionsAsync),
 
   async pickPhoto() {
     const { assets } = await ImagePicker.launchImageLibraryAsync({ mediaTypes: 'images' });

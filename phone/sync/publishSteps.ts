@@ -1,5 +1,5 @@
 import isEqual from 'lodash.isequal';
-import { DEFAULT_CONFIG, selectionSchema } from '@mantel/common/board/config';
+import { DEFAULT_CONFIG, selectionSchema, type Selection } from '@mantel/common/board/config';
 import { applyPatch, isPatchEmpty, subtractPatch } from '@mantel/common/board/configPatch';
 import type { Snapshot } from '@mantel/common/board/snapshot';
 import { HOUR_MS } from '@mantel/common/constants/time';
@@ -85,6 +85,16 @@ async function publishSnapshot(context: SyncContext, snapshot: Snapshot): Promis
   }));
 }
 
+/** Saving a selection claims the source, so a takeover that has not arrived yet is ruled out first. */
+async function dropDeletedCalendars(
+  context: SyncContext,
+  remainingSelection: Selection,
+): Promise<void> {
+  applyServerConfig(context, await fetchConfig(context.database));
+  if (context.isSourceDevice() && !context.stored.getState().pendingSelection)
+    saveSelection(context, remainingSelection);
+}
+
 /** Writes the pending patch and then, if it has changed or `isForced`, the snapshot. */
 export async function publishChanges(
   context: SyncContext,
@@ -99,7 +109,7 @@ export async function publishChanges(
   // A selection that was edited meanwhile has its own publish scheduled.
   if (!build || pendingSelection) return;
   if (!isEqual(build.selection, selectionSchema.parse(context.getConfig()))) {
-    saveSelection(context, build.selection);
+    await dropDeletedCalendars(context, build.selection);
     return publishChanges(context, readCalendars, isForced);
   }
   if (isForced || !isPublished(build.snapshot, publishedSnapshot)) {

@@ -77,6 +77,19 @@ it('keeps the selection when a second device without those calendars publishes',
   });
 });
 
+it('keeps a takeover when the previous source, unaware of it, finds its calendars deleted', async () => {
+  const { cloud, phone, tablet } = await startTwoDevices();
+  await phone.killApp();
+  tablet.getSync().editSelection({ calendarIds: ['work'] });
+  await tablet.getSync().publishChanges();
+
+  phone.calendar.calendars = phone.calendar.calendars.filter(({ id }) => id !== 'family');
+  await phone.launchApp();
+  await phone.getSync().publishChanges();
+
+  expect((await cloud.fetchConfig())?.calendarIds).toEqual(['work']);
+});
+
 describe('a takeover while the previous source is offline', () => {
   async function runTakeover(queuedWrite: 'snapshot' | 'selection') {
     const { cloud, phone, tablet, publishBoth } = await startTwoDevices();

@@ -41,6 +41,16 @@ it('does not claim that there is no setup before the server has answered', async
   expect(screen.queryByText(WAITING_TEXT)).toBeNull();
 });
 
+it.each(['refused', 'blackHole'] as const)(
+  'draws the stored board and wallpaper after a restart with the network %s',
+  async (restartMode) => {
+    await renderTv('board', { restartMode });
+
+    expect(screen.getByText('Piano lesson')).toBeVisible();
+    expect(screen.getByTestId('wallpaper-photo')).toBeVisible();
+  },
+);
+
 it('signs in with an address in another case and with spaces', async () => {
   const { cloud } = await renderTv('fresh-install');
 

@@ -10,6 +10,7 @@ import { remoteControl } from '@/services/remoteControl';
 import { getTvCoordinates } from '@/services/tvCoordinates';
 import type { TvServices } from '@/services/tvServices';
 import { startClock } from '../../tests/support/clock';
+import type { NetworkMode } from '../../tests/support/faultProxy';
 import { renderRoutes } from '../../tests/support/renderRoutes';
 import { createCloud } from '../../tests/support/testCloud';
 import { installTvApp } from '../../tests/support/testTv';
@@ -17,6 +18,8 @@ import { installTvApp } from '../../tests/support/testTv';
 interface RenderOptions {
   time?: string;
   services?: Partial<TvServices>;
+  /** Restarts the app with the network in this mode before it is rendered. */
+  restartMode?: NetworkMode;
 }
 
 /** Renders the TV app in a dev scenario, against the emulators, on Friday 14 May 2027 at 3:35 PM. */
@@ -37,6 +40,12 @@ export async function renderTv(
   scenario.editEnvironment?.(tv);
   if (scenario.account !== 'none')
     await prepareTvSession(await tv.signIn(cloud.email), scenario, tv);
+
+  if (options.restartMode) {
+    await tv.killApp();
+    tv.setNetworkMode(options.restartMode);
+    await tv.launchApp();
+  }
 
   const requestFocus = jest.fn();
   const onRender = jest.fn();

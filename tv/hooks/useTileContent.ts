@@ -1,28 +1,14 @@
 import { useMemo } from 'react';
 import { sortByAttention } from '@mantel/common/board/accessoryStatus';
-import type { Home } from '@mantel/common/board/config';
 import { getHomeId } from '@mantel/common/board/devices';
 import type { TileContent } from '@mantel/common/components/boardContent';
 import type { PanelMessage } from '@mantel/common/components/MessagePanel';
 import { findDevice, omitDeletedDevices } from '@mantel/common/home/deviceSelection';
 import type { DeviceListing, HomeStatus } from '@mantel/common/home/homeHub';
-import { CONNECTION_LABELS } from '@mantel/common/home/hubMessages';
 import { useExternalValue } from '@mantel/common/hooks/useExternalValue';
 import { useHomeHub } from '@mantel/common/hooks/useHomeHub';
+import { describeMissingHub } from '@/components/board/hubPanelMessages';
 import { useSession } from './useSession';
-
-export const NO_HUB_TEXT = 'TV is not a home hub';
-
-export function createSignInAction({ id, name }: Home): PanelMessage['action'] {
-  return { label: `Sign in to ${name}`, destination: { screen: 'hub-sign-in', homeId: id } };
-}
-
-function describeMissingHub(status: HomeStatus | undefined): PanelMessage {
-  if (!status) return { text: NO_HUB_TEXT, hint: 'Connect a home on your phone' };
-  return status.connectionState === 'signedOut'
-    ? { text: NO_HUB_TEXT, action: createSignInAction(status.home) }
-    : { text: CONNECTION_LABELS[status.connectionState], hint: status.home.name };
-}
 
 function getTileContent(
   selectedIds: string[],

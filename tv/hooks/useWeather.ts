@@ -9,8 +9,8 @@ import type { PanelMessage } from '@mantel/common/components/MessagePanel';
 import { MINUTE_MS } from '@mantel/common/constants/time';
 import type { HomeStatus } from '@mantel/common/home/homeHub';
 import { useHomeHub } from '@mantel/common/hooks/useHomeHub';
+import { createSignInAction } from '@/components/board/hubPanelMessages';
 import { useSession } from './useSession';
-import { createSignInAction } from './useTileContent';
 
 const REFETCH_INTERVAL_MS = 15 * MINUTE_MS;
 const RETRY_INTERVAL_MS = MINUTE_MS;

@@ -5,6 +5,7 @@ import type {
   NativeReminder,
 } from '../../../phone/services/calendarApi';
 import type { EntityType } from '../../../phone/services/calendarSource';
+import { waitIndefinitely } from '../waitUntil';
 
 export type FakeCalendarEntry = Omit<NativeCalendar, 'listReminders'> & { entityType: EntityType };
 export type FakeEvent = Omit<NativeEvent, 'getAttendees'> &
@@ -17,6 +18,8 @@ export interface FakeCalendarData {
   reminders: (NativeReminder & { calendarId: string; completed?: boolean })[];
   permissions: Record<EntityType, 'undetermined' | 'granted' | 'denied'>;
   isFailing: boolean;
+  /** A listing never completes. */
+  isStalled?: boolean;
 }
 
 export function createCalendarData(overrides: Partial<FakeCalendarData> = {}): FakeCalendarData {
@@ -64,6 +67,7 @@ export function createFakeCalendarApi(data: FakeCalendarData): CalendarApi {
     requestRemindersPermissions: () => requestPermission('reminder'),
 
     async getCalendars(entityType = 'event') {
+      if (data.isStalled) await waitIndefinitely();
       if (data.isFailing || data.permissions[entityType] !== 'granted') {
         throw new Error(`The calendars of entityType ${entityType} cannot be read`);
       }

@@ -7,6 +7,7 @@ import {
   type HubConnection,
   type HubConnectionData,
 } from '@mantel/common/home/hubDriver';
+import { waitIndefinitely } from '../waitUntil';
 import { BROKEN_STILL_URL, createStillUrl } from './cameraStills';
 import { createSampleWeather } from './fakeWeather';
 import type { FakeDevice, FakeHome } from './sampleHomes';
@@ -17,7 +18,7 @@ export type FakeHub = ReturnType<typeof createFakeHub>;
 export function createFakeHub(home: FakeHome, liveVideoUrl: string) {
   const hubStore = createStore(() => ({
     isOnline: true,
-    hasLiveVideo: true,
+    liveVideo: 'working',
     devices: home.devices,
   }));
 
@@ -87,8 +88,10 @@ export function createFakeHub(home: FakeHome, liveVideoUrl: string) {
         return cameras[index]?.state.reachable === false ? BROKEN_STILL_URL : createStillUrl(index);
       },
       async getLiveUrl(cameraId) {
-        const { isOnline, hasLiveVideo } = hubStore.getState();
-        if (!isOnline || !hasLiveVideo) throw new Error(`cameraId ${cameraId} has no stream`);
+        const { isOnline, liveVideo } = hubStore.getState();
+        if (liveVideo === 'stalled') await waitIndefinitely();
+        if (!isOnline || liveVideo === 'failing')
+          throw new Error(`cameraId ${cameraId} has no stream`);
         return { url: liveVideoUrl, contentType: 'progressive' };
       },
     };
@@ -99,7 +102,7 @@ export function createFakeHub(home: FakeHome, liveVideoUrl: string) {
     openConnection,
     isOnline: () => hubStore.getState().isOnline,
     setOnline: (isOnline: boolean) => hubStore.setState({ isOnline }),
-    disableLiveVideo: () => hubStore.setState({ hasLiveVideo: false }),
+    setLiveVideo: (liveVideo: 'failing' | 'stalled') => hubStore.setState({ liveVideo }),
     setDeviceState: (name: string, state: FakeDevice['state']) =>
       updateDevice(name, (device) => ({
         state: { ...device.state, changedAtMs: Date.now(), ...state },

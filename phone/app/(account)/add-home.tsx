@@ -37,7 +37,7 @@ function AddHomeSteps() {
   const addHome = (hubName: string) => {
     const name = sanitizeText(hubName) || 'Home';
     if (!existingHome) sync.editConfig({ homes: [...homes, { id: newHomeId, name, url }] });
-    router.replace('/home-devices');
+    router.dismissTo('/home-devices');
   };
   return (
     <>

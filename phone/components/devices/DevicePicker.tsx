@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import type { DeviceRef } from '@mantel/common/board/devices';
@@ -116,6 +117,7 @@ export function DevicePicker({
               icon="home"
               title="No devices to show"
               text="Cameras, lights, locks, doors and sensors appear here when you add them to your hub."
+              action={{ label: 'Add another home', onPress: () => router.navigate('/add-home') }}
             />
           )
         }

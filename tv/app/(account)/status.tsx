@@ -8,11 +8,11 @@ import { BOARD_COLORS } from '@mantel/common/constants/boardColors';
 import { CONNECTION_LABELS } from '@mantel/common/home/hubMessages';
 import { useHomeHub } from '@mantel/common/hooks/useHomeHub';
 import { createScaledStyles } from '@mantel/common/hooks/useScale';
+import { NO_HUB_TEXT } from '@/components/board/hubPanelMessages';
 import { TvButton } from '@/components/controls/TvButton';
 import { InfoRow } from '@/components/InfoRow';
 import { useBoard } from '@/hooks/useBoard';
 import { useSession } from '@/hooks/useSession';
-import { NO_HUB_TEXT } from '@/hooks/useTileContent';
 import { useWeather } from '@/hooks/useWeather';
 
 export default function StatusOverlay() {
