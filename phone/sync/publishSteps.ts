@@ -62,7 +62,10 @@ async function publishPatch(context: SyncContext): Promise<void> {
 }
 
 function isPublished(snapshot: Snapshot, published: Snapshot | null): boolean {
-  if (!published || !hasSameContent(snapshot, published)) return false;
+  if (!published) return false;
+  // The TV drops an event at its end by itself, so that alone needs no write.
+  const events = published.events.filter(({ allDay, end }) => allDay || end > snapshot.generatedAt);
+  if (!hasSameContent(snapshot, { ...published, events })) return false;
   return (
     Date.parse(snapshot.generatedAt) - Date.parse(published.generatedAt) < HEARTBEAT_INTERVAL_MS
   );
