@@ -1,5 +1,4 @@
 import { disableNetwork, enableNetwork, terminate } from 'firebase/firestore';
-import { terminate as terminateLite } from 'firebase/firestore/lite';
 import pTimeout from 'p-timeout';
 import type { z } from 'zod/v3';
 import type { FirestoreInstances } from './firebaseClient';
@@ -48,7 +47,10 @@ export async function restartNetwork({ firestore }: Database): Promise<void> {
   await Promise.all([disableNetwork(firestore), enableNetwork(firestore)]);
 }
 
-/** Discards the SDK's memory cache and write queue, which would outlive the account. */
-export async function terminateDatabase({ firestore, liteFirestore }: Database): Promise<void> {
-  await Promise.all([terminate(firestore), terminateLite(liteFirestore)]);
+/**
+ * Discards the SDK's memory cache and write queue, which would outlive the account. The lite
+ * instance has neither and stays: once terminated, its SDK would return it again, unusable.
+ */
+export function terminateDatabase({ firestore }: Database): Promise<void> {
+  return terminate(firestore);
 }

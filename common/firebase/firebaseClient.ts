@@ -20,7 +20,7 @@ export interface FirestoreInstances {
 
 export interface FirebaseClient {
   auth: Auth;
-  /** Called for each sign-in, after the instances of the previous one were terminated. */
+  /** Called for each sign-in, after `terminateDatabase` has ended the previous one. */
   createFirestore(): FirestoreInstances;
 }
 

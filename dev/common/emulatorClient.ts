@@ -35,14 +35,14 @@ export function createEmulatorClient({
   const app = initializeApp({ projectId: PROJECT_ID, apiKey: 'emulator' }, appName);
   const auth = initializeAuth(app, { persistence });
   connectAuthEmulator(auth, `http://${EMULATOR_HOST}:${authPort}`, { disableWarnings: true });
+  const liteFirestore = lite.getFirestore(app);
+  lite.connectFirestoreEmulator(liteFirestore, EMULATOR_HOST, firestorePort, { mockUserToken });
 
   return {
     auth,
     createFirestore() {
       const firestore = getFirestore(app);
-      const liteFirestore = lite.getFirestore(app);
       connectFirestoreEmulator(firestore, EMULATOR_HOST, firestorePort, { mockUserToken });
-      lite.connectFirestoreEmulator(liteFirestore, EMULATOR_HOST, firestorePort, { mockUserToken });
       return { firestore, liteFirestore };
     },
   };

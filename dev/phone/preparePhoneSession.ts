@@ -26,7 +26,10 @@ export async function preparePhoneSession(
   if (scenario.faultyCloud) return;
 
   session.sync.setAppActive(true);
-  await waitUntil(() => session.sync.settingsStore.getState().config);
+  await waitUntil(() => {
+    const { config, photo } = session.sync.settingsStore.getState();
+    return config && config.wallpaper.photoAssetRef === photo?.photoAssetRef;
+  });
   if (!scenario.isSignedOutOfHomes) await signInToHomes(session.home);
   if (scenario.hasTvs) await acknowledgeFromTvs(session);
 }

@@ -1,3 +1,4 @@
+import { terminate } from 'firebase/firestore/lite';
 import { terminateDatabase } from '@mantel/common/firebase/database';
 import type { FakeEnvironment } from '@mantel/dev-common/fakeEnvironment';
 import { SAMPLE_LOCATION } from '@mantel/dev-common/household';
@@ -24,7 +25,7 @@ export async function prepareTvSession(
     preferences.setState({ weatherLocation: SAMPLE_LOCATION });
   }
   if (scenario.offlineForMs) {
-    await terminateDatabase(database);
+    await Promise.all([terminateDatabase(database), terminate(database.liteFirestore)]);
     boardStore.setState({ offlineSinceMs: Date.now() - scenario.offlineForMs });
     environment.setConnected(false);
   }

@@ -1,6 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { MINUTE_MS } from '@mantel/common/constants/time';
-import { advanceTime, pressButton } from '../../tests/support/renderRoutes';
+import { advanceMinutes, pressButton } from '../../tests/support/renderRoutes';
 import { layOutPreview, renderPhone, selectMenuItem } from './renderPhone';
 
 it.each([
@@ -41,7 +40,7 @@ it('gives the age of the last publish', async () => {
   await renderPhone();
   await screen.findByText('Synced just now');
 
-  await advanceTime(3 * MINUTE_MS);
+  await advanceMinutes(3);
 
   expect(screen.getByText('Synced 2 min ago')).toBeVisible();
 });

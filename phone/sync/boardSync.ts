@@ -86,7 +86,11 @@ export async function createBoardSync(
     transient.setState({ isConnected });
     if (hasReconnected) void restartNetwork(database).then(() => publisher.requestPublish());
   });
-  settingsStore.subscribe(loadMissingPhoto);
+  settingsStore.subscribe(({ config }, previous) => {
+    void loadMissingPhoto();
+    // After a sign-in, the calendars can be read as soon as the selection is known.
+    if (config && !previous.config) void publisher.requestPublish();
+  });
   signal.addEventListener('abort', () => {
     unsubscribeFromConnectivity();
     setAppActive(false);

@@ -21,7 +21,7 @@ export function createCalendarReader(context: SyncContext): CalendarReader {
     const build = await buildSnapshot({
       calendarSource: services.calendarSource,
       config,
-      previous: stored.getState().publishedSnapshot,
+      previous: stored.getState().publishedSnapshot ?? null,
       installationId,
       nowMs: Date.now(),
       timeZone: services.getLocaleSettings().timeZone,

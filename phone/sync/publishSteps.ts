@@ -4,7 +4,7 @@ import { applyPatch, isPatchEmpty, subtractPatch } from '@mantel/common/board/co
 import type { Snapshot } from '@mantel/common/board/snapshot';
 import { HOUR_MS } from '@mantel/common/constants/time';
 import { verifyAccount } from '@mantel/common/firebase/authService';
-import { fetchConfig } from '@mantel/common/firebase/boardReadService';
+import { fetchConfig, fetchSnapshot } from '@mantel/common/firebase/boardReadService';
 import {
   createConfigIfMissing,
   writeConfigPatch,
@@ -61,7 +61,21 @@ async function publishPatch(context: SyncContext): Promise<void> {
   }));
 }
 
-function isPublished(snapshot: Snapshot, published: Snapshot | null): boolean {
+/** After a new sign-in, the source device needs its earlier items in case calendars cannot be read. */
+async function restorePublishedSnapshot({
+  stored,
+  database,
+  installationId,
+  isSourceDevice,
+}: SyncContext): Promise<void> {
+  const isUnknown = () => stored.getState().publishedSnapshot === undefined;
+  if (!isSourceDevice() || !isUnknown()) return;
+  const snapshot = await fetchSnapshot(database);
+  const isOwn = snapshot?.sourceInstallationId === installationId;
+  if (isUnknown()) stored.setState({ publishedSnapshot: isOwn ? snapshot : null });
+}
+
+function isPublished(snapshot: Snapshot, published?: Snapshot | null): boolean {
   if (!published) return false;
   // The TV drops an event at its end by itself, so that alone needs no write.
   const events = published.events.filter(({ allDay, end }) => allDay || end > snapshot.generatedAt);
@@ -106,6 +120,7 @@ export async function publishChanges(
 ): Promise<void> {
   dropDeletedDevices(context);
   await publishPatch(context);
+  await restorePublishedSnapshot(context);
 
   const build = await readCalendars();
   const { pendingSelection, publishedSnapshot } = context.stored.getState();

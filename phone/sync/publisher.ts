@@ -29,8 +29,9 @@ export function createPublisher(context: SyncContext, readCalendars: CalendarRea
     const request = nextRequest;
     nextRequest = null;
     const { isRefused, isConnected } = transient.getState();
-    // A write that is issued offline cannot be withdrawn, even after it has become outdated.
-    if (!request || signal.aborted || isRefused || !isConnected) return;
+    if (!request || signal.aborted) return;
+    // A write that is issued offline cannot be withdrawn, so only the preview is refreshed.
+    if (isRefused || !isConnected) return void readCalendars();
     try {
       await publishChanges(context, readCalendars, request.isForced);
       transient.setState({ writeStatus: 'idle' });

@@ -27,8 +27,8 @@ const STORED_SCHEMAS = {
   photo: wallpaperPhotoSchema.nullable().catch(null),
   /** Null when the server has confirmed that there is no config; undefined until it answers. */
   serverConfig: configSchema.nullish().catch(undefined),
-  /** What this device last published for the current selection. */
-  publishedSnapshot: snapshotSchema.nullable().catch(null),
+  /** Null when the server has none for the current selection; undefined until that is known. */
+  publishedSnapshot: snapshotSchema.nullish().catch(undefined),
   lastPublishedAtMs: z.number().nullable().catch(null),
   pendingEdit: z
     .record(z.unknown())
@@ -59,7 +59,7 @@ export async function createSyncContext(services: SyncServices, scope: AccountSc
     isListenerDisconnected: false,
     writeStatus: 'idle',
     isRefused: false,
-    latestSnapshot: stored.getState().publishedSnapshot,
+    latestSnapshot: stored.getState().publishedSnapshot ?? null,
     readFailures: {},
     acknowledgements: null,
   }));

@@ -3,6 +3,7 @@ import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
 import type { ComponentType, ReactNode } from 'react';
 import { AppState, type AppStateStatus } from 'react-native';
+import { MINUTE_MS, SECOND_MS } from '@mantel/common/constants/time';
 import { registerCleanup } from './cleanup';
 
 configure({ asyncUtilTimeout: 30_000 });
@@ -40,4 +41,9 @@ export async function fillFields(textsByLabel: Record<string, string>): Promise<
 /** Advances the clock of `startClock`. */
 export function advanceTime(durationMs: number): Promise<void> {
   return act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/** Also advances by the second within which the app's clock follows. */
+export function advanceMinutes(minuteCount: number): Promise<void> {
+  return advanceTime(minuteCount * MINUTE_MS + SECOND_MS);
 }

@@ -107,8 +107,10 @@ export async function startDevice<Session extends AccountScope>(
   };
 
   registerCleanup(async () => {
-    await device.killApp();
+    // Stopping the proxies ends any black-holed request, which would delay the kill.
+    const killPromise = device.killApp();
     [authProxy, firestoreProxy].forEach((proxy) => proxy.stopProxy());
+    await killPromise;
   });
   return device;
 }

@@ -3,6 +3,7 @@ import { waitForDuration, waitUntil } from '@mantel/dev-common/waitUntil';
 import { createCloud } from '../support/testCloud';
 import { startPhone } from '../support/testPhone';
 import { startTv } from '../support/testTv';
+import { waitForExpectation } from '../support/waitForExpectation';
 
 describe.each([
   ['phone', startPhone],
@@ -68,4 +69,19 @@ it('never sends a write that was queued before sign-out', async () => {
 
   expect(await secondCloud.fetchRawDocuments()).toEqual([]);
   expect((await firstCloud.fetchConfig())?.daysToShow).toBe(3);
+});
+
+it('gives the TV the board and photo of the next account', async () => {
+  const [firstCloud, secondCloud] = await Promise.all([createCloud(), createCloud()]);
+  const tv = await startTv(firstCloud);
+
+  await tv.signOut();
+  await tv.signIn(secondCloud.email);
+
+  await waitForExpectation(() =>
+    expect(tv.getBoard()).toMatchObject({
+      config: { daysToShow: 3 },
+      photo: { photoAssetRef: 'dusk' },
+    }),
+  );
 });

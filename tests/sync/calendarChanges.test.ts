@@ -3,6 +3,7 @@ import { listNotices } from '@mantel/common/board/notices';
 import { buildSchedule } from '@mantel/common/board/schedule';
 import { HOUR_MS, MINUTE_MS } from '@mantel/common/constants/time';
 import { createTimedEvent } from '@mantel/dev-common/calendar/sampleCalendar';
+import { waitUntil } from '@mantel/dev-common/waitUntil';
 import { publishInBackground } from '../../phone/sync/phoneSession';
 import { startClock } from '../support/clock';
 import { createCloud } from '../support/testCloud';
@@ -78,6 +79,17 @@ describe.each([
 
   it('the selection and the published items stay', async () => {
     const { cloud, documentsBefore } = await startFaultyPhone();
+
+    expect(await cloud.fetchRawDocuments()).toEqual(documentsBefore);
+  });
+
+  it('they also stay when the phone signs out and in again', async () => {
+    const { cloud, phone, documentsBefore } = await startFaultyPhone();
+
+    await phone.signOut();
+    (await phone.signIn(cloud.email)).sync.setAppActive(true);
+    await waitUntil(() => phone.getSettings().config);
+    await phone.getSync().publishChanges();
 
     expect(await cloud.fetchRawDocuments()).toEqual(documentsBefore);
   });

@@ -1,8 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
-import { MINUTE_MS } from '@mantel/common/constants/time';
 import type { TvScenario } from '@mantel/dev-tv/scenarios';
-import { advanceTime } from '../../tests/support/renderRoutes';
+import { advanceMinutes, advanceTime } from '../../tests/support/renderRoutes';
 import { pressRemoteKey, renderTv } from './renderTv';
 
 const OVERNIGHT: TvScenario = {
@@ -21,7 +20,7 @@ it.each([
   await renderTv(scenario);
   const transformBefore = getTransform(testId);
 
-  await advanceTime(MINUTE_MS);
+  await advanceMinutes(1);
 
   expect(getTransform(testId)).not.toEqual(transformBefore);
 });
@@ -62,7 +61,7 @@ describe('night mode', () => {
     await renderTv(OVERNIGHT, { time: '2027-05-15T05:58:00Z' });
     expect(screen.getByTestId('night-board')).toBeVisible();
 
-    await advanceTime(2 * MINUTE_MS);
+    await advanceMinutes(2);
 
     expect(screen.getByTestId('board')).toBeVisible();
   });
@@ -71,7 +70,7 @@ describe('night mode', () => {
     const { tv } = await renderTv('night');
     const getStillUrl = jest.spyOn(tv.getSession().home.homeHub, 'getStillUrl');
 
-    await advanceTime(MINUTE_MS);
+    await advanceMinutes(1);
 
     expect(getStillUrl).not.toHaveBeenCalled();
   });

@@ -1,8 +1,7 @@
 import { act, screen, waitFor, within } from '@testing-library/react-native';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { MINUTE_MS } from '@mantel/common/constants/time';
 import { writeConfigPatch } from '@mantel/common/firebase/boardWriteService';
-import { advanceTime, setAppState } from '../../tests/support/renderRoutes';
+import { advanceMinutes, advanceTime, setAppState } from '../../tests/support/renderRoutes';
 import { startPhone } from '../../tests/support/testPhone';
 import { getPanel, renderTv } from './renderTv';
 
@@ -60,7 +59,7 @@ it('acceptance check 12: keeps the screen awake for 30 minutes without input', a
   await waitFor(() => expect(activateKeepAwakeAsync).toHaveBeenCalledWith('board'));
   jest.mocked(deactivateKeepAwake).mockClear();
 
-  await advanceTime(30 * MINUTE_MS);
+  await advanceMinutes(30);
 
   expect(deactivateKeepAwake).not.toHaveBeenCalled();
 });
@@ -88,7 +87,7 @@ describe('the clock', () => {
     tv.locale.timeZone = 'America/New_York';
     jest.setSystemTime(Date.parse('2027-03-14T01:59:00-05:00'));
 
-    await advanceTime(MINUTE_MS + 999);
+    await advanceMinutes(1);
 
     expect(screen.getByText('3:00')).toBeVisible();
   });
@@ -190,7 +189,7 @@ describe('a panel that throws', () => {
   it('recovers with the next minute', async () => {
     await renderFailingCameras();
 
-    await advanceTime(MINUTE_MS);
+    await advanceMinutes(1);
 
     expect(getPanel('cameras').getByText('Front Porch')).toBeVisible();
   });

@@ -1,8 +1,7 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { MINUTE_MS } from '@mantel/common/constants/time';
 import { player, playerEvents } from '../../tests/support/expoVideoMock';
-import { advanceTime, pressButton } from '../../tests/support/renderRoutes';
+import { advanceMinutes, advanceTime, pressButton } from '../../tests/support/renderRoutes';
 import { getPanel, pressRemoteKey, renderTv } from './renderTv';
 
 function listPorchStills() {
@@ -119,7 +118,7 @@ describe('live video', () => {
     await openLiveCamera();
     setPlayerStatus('readyToPlay');
 
-    await advanceTime(5 * MINUTE_MS);
+    await advanceMinutes(5);
 
     expect(screen.queryByTestId('live-video')).toBeNull();
   });
@@ -128,9 +127,9 @@ describe('live video', () => {
     await openLiveCamera();
     setPlayerStatus('readyToPlay');
 
-    await advanceTime(4 * MINUTE_MS);
+    await advanceMinutes(4);
     pressRemoteKey('left');
-    await advanceTime(4 * MINUTE_MS);
+    await advanceMinutes(4);
 
     expect(screen.getByTestId('live-video')).toBeVisible();
   });

@@ -1,7 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { MINUTE_MS } from '@mantel/common/constants/time';
-import { advanceTime, fillFields, pressButton } from '../../tests/support/renderRoutes';
+import { advanceMinutes, fillFields, pressButton } from '../../tests/support/renderRoutes';
 import { renderTv } from './renderTv';
 
 async function renderWeather() {
@@ -21,7 +20,7 @@ it('shows six hours, seven days and the attribution', async () => {
 it('refetches every 15 minutes', async () => {
   const { tv } = await renderWeather();
 
-  await advanceTime(31 * MINUTE_MS);
+  await advanceMinutes(31);
 
   expect(tv.weatherSource.requestCount).toBe(3);
 });
@@ -34,7 +33,7 @@ describe('with the network down from 10:05, at 10:42', () => {
     tv.weatherSource.isFailing = true;
     tv.setNetworkMode('refused');
     act(() => tv.setConnected(false));
-    await advanceTime(37 * MINUTE_MS + 1_000);
+    await advanceMinutes(37);
     return tv;
   }
 

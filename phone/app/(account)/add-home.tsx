@@ -43,8 +43,7 @@ function AddHomeSteps() {
     <>
       <ListCard>
         <Row
-          icon="home"
-          title="Home Assistant found"
+          title="Hub found"
           subtitle={url}
           trailing={
             <PillButton label="Change" subject="address" onPress={() => setUrl(undefined)} />

@@ -11,6 +11,7 @@ import { PillButton } from '../ui/AppButton';
 import { ListCard } from '../ui/Card';
 import { IconBadge } from '../ui/IconBadge';
 import { Row } from '../ui/Row';
+import { ErrorText } from '../ui/TextField';
 
 function usePhotoStatus(): string {
   const { photoAssetRef } = useConfig().wallpaper;
@@ -44,13 +45,11 @@ export function PhotoCard() {
 
   useEffect(() => importPhoto(photoLibrary.getInterruptedPick), [importPhoto, photoLibrary]);
 
-  const status = progress === null ? photoStatus : 'Preparing your photo…';
   return (
     <ListCard>
       <Row
         title={photo ? 'Your photo' : 'No photo yet'}
-        subtitle={isError ? 'That picture could not be read. Your wallpaper is unchanged' : status}
-        isSubtitleError={isError}
+        subtitle={progress === null ? photoStatus : 'Preparing your photo…'}
         leading={
           source ? (
             <Image source={source} cachePolicy="none" style={styles.thumbnail} />
@@ -68,6 +67,11 @@ export function PhotoCard() {
           )
         }
       />
+      {isError && (
+        <View style={styles.error}>
+          <ErrorText message="That picture could not be read. Choose another; your wallpaper is unchanged." />
+        </View>
+      )}
       {progress !== null && (
         <View style={styles.progress}>
           <ProgressBar progress={progress} />
@@ -79,5 +83,6 @@ export function PhotoCard() {
 
 const styles = StyleSheet.create({
   thumbnail: { width: 80, height: 45, borderRadius: 8, marginVertical: 12 },
+  error: { padding: 14 },
   progress: { height: 4 },
 });
