@@ -41,6 +41,7 @@ module.exports = defineConfig([
       },
     },
     rules: {
+      curly: ['error', 'multi-line'],
       'import/order': [
         'error',
         {

@@ -23,8 +23,9 @@ function summarizeHome({ home, connection }: HomeEntry, isLoading: boolean): Hom
 }
 
 function buildListing(summaries: HomeSummary[]): DeviceListing {
-  if (summaries.every(({ status }) => status.connectionState === 'signedOut'))
+  if (summaries.every(({ status }) => status.connectionState === 'signedOut')) {
     return { hub: false };
+  }
   return {
     hub: true,
     devices: summaries.flatMap(({ status: { home }, devices }) =>

@@ -60,9 +60,9 @@ export function createHomeConnections(uid: string, secureStorage: ValueStorage, 
   function reconcileHomes(): void {
     if (status !== 'open' || !homes) return;
     for (const [homeId, token] of tokens) {
-      if (!homes.some(({ id, url }) => id === homeId && url === token.url))
+      if (!homes.some(({ id, url }) => id === homeId && url === token.url)) {
         void revokeToken(homeId);
-      else if (!connections.has(homeId)) openConnection(homeId, token);
+      } else if (!connections.has(homeId)) openConnection(homeId, token);
     }
     notifyListeners();
   }

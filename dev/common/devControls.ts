@@ -9,12 +9,13 @@ const consoleControls: DevControls = {};
 
 /** Offers `controls` as `mantel.<name>()` in the browser's console, or in a device's dev menu. */
 export function registerDevControls(controls: DevControls): void {
-  if (Platform.OS === 'web')
+  if (Platform.OS === 'web') {
     Object.assign(globalThis, { mantel: Object.assign(consoleControls, controls) });
-  else
+  } else {
     Object.entries(controls).forEach(([name, runControl]) =>
       DevSettings.addMenuItem(name, runControl),
     );
+  }
 }
 
 export function createFakeControls({

@@ -23,10 +23,11 @@ const urlParameters = new URLSearchParams(IS_BROWSER ? location.search : '');
 export function getScenario<AppScenario>(scenarios: Record<string, AppScenario>): AppScenario {
   const name = urlParameters.get('scenario') ?? 'default';
   const scenario = scenarios[name];
-  if (!scenario)
+  if (!scenario) {
     throw new Error(
       `Unknown scenario "${name}"; expected one of ${Object.keys(scenarios).join(', ')}`,
     );
+  }
   return scenario;
 }
 

@@ -27,8 +27,9 @@ async function startScenario(scenario: PhoneScenario): Promise<PhoneServices> {
     email,
   } = await createDevServices(scenario, 'Family iPhone');
   // The seeded selection names the fake calendars. A device has its own, so it must take over.
-  if (IS_BROWSER && email)
+  if (IS_BROWSER && email) {
     await commonServices.storage.setItem('installationId', JSON.stringify(SOURCE_INSTALLATION_ID));
+  }
   const syncServices = {
     ...commonServices,
     calendarSource: IS_BROWSER
@@ -53,8 +54,9 @@ async function startScenario(scenario: PhoneScenario): Promise<PhoneServices> {
 }
 
 const servicesPromise = startScenario(getScenario(SCENARIOS));
-if (!IS_BROWSER)
+if (!IS_BROWSER) {
   void registerBackgroundTask(async () =>
     publishInBackground((await servicesPromise).accountStore),
   );
+}
 registerDevApp(PhoneApp, servicesPromise);

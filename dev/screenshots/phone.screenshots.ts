@@ -129,9 +129,9 @@ const SCREENSHOTS: [name: string, scenario: string, ...steps: Step[]][] = [
 
 async function runSteps(page: Page, steps: Step[]): Promise<void> {
   for (const step of steps) {
-    if (typeof step === 'string')
+    if (typeof step === 'string') {
       await page.getByRole('button', { name: new RegExp(`^${step}`) }).click();
-    else await step(page);
+    } else await step(page);
   }
   await page.mouse.move(0, 0);
 }

@@ -4,8 +4,9 @@ import { SCENARIOS } from '../tv/scenarios';
 import { openScenario, saveScreenshot, type Screenshot } from './capture';
 
 async function selectControls(page: Page, ...labels: (string | RegExp)[]): Promise<void> {
-  for (const name of labels)
+  for (const name of labels) {
     await page.getByRole('button', { name, exact: true }).first().press('Enter');
+  }
 }
 
 function openFullList(page: Page, panelKey: string): Promise<void> {
@@ -13,8 +14,9 @@ function openFullList(page: Page, panelKey: string): Promise<void> {
 }
 
 async function submitSignIn(page: Page, fields: Record<string, string>): Promise<void> {
-  for (const [label, text] of Object.entries(fields))
+  for (const [label, text] of Object.entries(fields)) {
     await page.getByLabel(label, { exact: true }).fill(text);
+  }
   await selectControls(page, 'Sign in');
 }
 

@@ -109,12 +109,13 @@ async function writeImage({
   const getCenteredTop = (layerHeight: number) => Math.round((height - layerHeight) / 2);
 
   const layers = [{ input: drawLogo(logoSize, color), left, top: getCenteredTop(logoSize) }];
-  if (name)
+  if (name) {
     layers.push({
       input: name.data,
       left: left + nameOffset,
       top: getCenteredTop(name.info.height),
     });
+  }
   const image = sharp(
     await sharp(createSvg(width, height, 100, background))
       .composite(layers)

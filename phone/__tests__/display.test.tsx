@@ -33,8 +33,9 @@ describe('Panels', () => {
 describe('Night mode', () => {
   async function pickStartTime(date: Date): Promise<void> {
     const event = { nativeEvent: { timestamp: date.getTime(), utcOffset: 0 } };
-    if (Platform.OS === 'ios')
+    if (Platform.OS === 'ios') {
       return fireEvent(screen.getByLabelText('Start time'), 'change', event);
+    }
     jest
       .spyOn(DateTimePickerAndroid, 'open')
       .mockImplementationOnce(({ onValueChange }) => onValueChange?.(event, date));

@@ -26,8 +26,9 @@ export async function renderPhone(
   const cloud = await createCloud({ household, isEmpty: scenario.account === 'empty' });
   const phone = await installPhoneApp(cloud, { emulator: scenario.faultyCloud, platform });
   scenario.editEnvironment?.(phone);
-  if (scenario.account !== 'none')
+  if (scenario.account !== 'none') {
     await preparePhoneSession(await phone.signIn(cloud.email), scenario);
+  }
 
   const services: PhoneServices = {
     ...phone.services,

@@ -81,8 +81,9 @@ export function createCalendarSource(api: CalendarApi, platform: string): Calend
       return isAndroid ? 'unsupported' : getPermissionStatus(await api.getRemindersPermissions());
     },
     async requestPermission(entityType) {
-      if (entityType === 'event')
+      if (entityType === 'event') {
         return getPermissionStatus(await api.requestCalendarPermissions());
+      }
       return isAndroid
         ? 'unsupported'
         : getPermissionStatus(await api.requestRemindersPermissions());

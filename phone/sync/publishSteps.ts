@@ -108,8 +108,9 @@ async function dropDeletedCalendars(
   remainingSelection: Selection,
 ): Promise<void> {
   applyServerConfig(context, await fetchConfig(context.database));
-  if (context.isSourceDevice() && !context.stored.getState().pendingSelection)
+  if (context.isSourceDevice() && !context.stored.getState().pendingSelection) {
     saveSelection(context, remainingSelection);
+  }
 }
 
 /** Writes the pending patch and then, if it has changed or `isForced`, the snapshot. */

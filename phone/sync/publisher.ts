@@ -37,8 +37,9 @@ export function createPublisher(context: SyncContext, readCalendars: CalendarRea
       transient.setState({ writeStatus: 'idle' });
       retryDelayMs = FIRST_RETRY_DELAY_MS;
     } catch (error) {
-      if (isPermissionDenied(error))
+      if (isPermissionDenied(error)) {
         return transient.setState({ writeStatus: 'idle', isRefused: true });
+      }
       transient.setState({ writeStatus: 'stalled' });
       schedulePublish(retryDelayMs);
       retryDelayMs = Math.min(2 * retryDelayMs, MAX_RETRY_DELAY_MS);

@@ -24,8 +24,9 @@ export const test = baseTest.extend<Fixtures>({
     const problems: string[] = [];
     context.on('weberror', (webError) => problems.push(webError.error().message));
     context.on('request', (request) => {
-      if (/^https?:\/\/(?!localhost|127\.0\.0\.1)/.test(request.url()))
+      if (/^https?:\/\/(?!localhost|127\.0\.0\.1)/.test(request.url())) {
         problems.push(`External request: ${request.url()}`);
+      }
     });
 
     await provideFixture(async (app, query = `email=${cloud.email}`) => {

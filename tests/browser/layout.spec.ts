@@ -30,8 +30,9 @@ function listLayoutFaults(): string[] {
           Math.min(rect.right, other.rect.right) - Math.max(rect.left, other.rect.left);
         const overlapY =
           Math.min(rect.bottom, other.rect.bottom) - Math.max(rect.top, other.rect.top);
-        if (Math.min(overlapX, overlapY) > tolerance)
+        if (Math.min(overlapX, overlapY) > tolerance) {
           faults.push(`"${name}" overlaps "${other.name}"`);
+        }
       }
     }
   }

@@ -44,8 +44,9 @@ test('a new household gets its calendar onto the TV, and both apps stay signed i
   await pressButton(phone, 'Create account');
   await phone.getByRole('button', { name: 'Back to sign in' }).waitFor();
   await fillCredentials(phone, email);
-  for (const name of ['Create account', 'Allow Calendars', 'Continue', /^Calendars,/])
+  for (const name of ['Create account', 'Allow Calendars', 'Continue', /^Calendars,/]) {
     await pressButton(phone, name);
+  }
 
   const tv = await openApp('tv', 'scenario=fresh-install');
   await pressButton(tv, 'Open TV Settings');

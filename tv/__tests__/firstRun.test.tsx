@@ -72,8 +72,9 @@ it('shows nothing of an account after another one signs in', async () => {
   await renderTv();
   const otherCloud = await createCloud({ isEmpty: true });
 
-  for (const name of ['Status', 'TV Settings', 'Sign out', 'Sign out and clear this TV'])
+  for (const name of ['Status', 'TV Settings', 'Sign out', 'Sign out and clear this TV']) {
     await pressButton(name);
+  }
   await submitSignIn(otherCloud.email, TEST_PASSWORD);
   await screen.findByText(`Sign in as ${otherCloud.email}`);
 

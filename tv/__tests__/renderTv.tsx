@@ -38,8 +38,9 @@ export async function renderTv(
     services: options.services,
   });
   scenario.editEnvironment?.(tv);
-  if (scenario.account !== 'none')
+  if (scenario.account !== 'none') {
     await prepareTvSession(await tv.signIn(cloud.email), scenario, tv);
+  }
 
   if (options.restartMode) {
     await tv.killApp();

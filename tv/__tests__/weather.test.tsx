@@ -80,8 +80,9 @@ it('never shows a forecast under the name of another place', async () => {
   const { tv } = await renderWeather();
   tv.weatherSource.isFailing = true;
 
-  for (const name of ['Status', 'Weather location', 'Mumbai, India', 'Close'])
+  for (const name of ['Status', 'Weather location', 'Mumbai, India', 'Close']) {
     await pressButton(name);
+  }
 
   expect(await screen.findByText('Forecast unavailable')).toBeVisible();
 });

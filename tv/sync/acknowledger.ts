@@ -45,8 +45,9 @@ export function startAcknowledger(
   function scheduleAcknowledgement(delayMs = ACKNOWLEDGEMENT_DEBOUNCE_MS): void {
     clearTimeout(timer);
     const drawnBoard = getUnacknowledgedBoard();
-    if (drawnBoard && !signal.aborted)
+    if (drawnBoard && !signal.aborted) {
       timer = setTimeout(() => sendAcknowledgement(drawnBoard), delayMs);
+    }
   }
 
   scheduleAcknowledgement();

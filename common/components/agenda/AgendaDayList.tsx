@@ -64,7 +64,7 @@ export const AgendaDayList = memo(function AgendaDayList({
   return days.map(({ date, name, dateLabel, isSynced, rows }, index) => (
     <View
       key={date}
-      testID={`agenda-day-${name}`}
+
       style={[
         styles.day,
         index > 0 && styles.divider,

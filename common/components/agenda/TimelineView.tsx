@@ -65,7 +65,7 @@ export function TimelineView({ nowPosition, ...track }: Timeline) {
         <View style={[styles.future, { left }]} />
       </View>
       <TimelineTrack {...track} />
-      <View testID="now-line" style={[styles.nowLine, { left }]}>
+      <View style={[styles.nowLine, { left }]}>
         <View style={styles.nowDot} />
       </View>
     </View>

@@ -6,7 +6,7 @@ import { BoardText } from '../BoardText';
 export function NextUpLine({ label, event, following }: NextUp) {
   const styles = useStyles();
   return (
-    <View style={styles.line} testID="next-up">
+    <View style={styles.line}>
       <BoardText size="lead" isSecondary={event !== undefined}>
         {label}
       </BoardText>

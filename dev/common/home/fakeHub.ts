@@ -90,8 +90,9 @@ export function createFakeHub(home: FakeHome, liveVideoUrl: string) {
       async getLiveUrl(cameraId) {
         const { isOnline, liveVideo } = hubStore.getState();
         if (liveVideo === 'stalled') await waitIndefinitely();
-        if (!isOnline || liveVideo === 'failing')
+        if (!isOnline || liveVideo === 'failing') {
           throw new Error(`cameraId ${cameraId} has no stream`);
+        }
         return { url: liveVideoUrl, contentType: 'progressive' };
       },
     };

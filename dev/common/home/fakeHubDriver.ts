@@ -18,8 +18,9 @@ export function createFakeHubDriver(hubs: FakeHub[]): HubDriver {
 
   return {
     async probeHub(url) {
-      if (!getHub(url).isOnline())
+      if (!getHub(url).isOnline()) {
         throw new HubError('hubNotFound', `The fake hub at ${url} is offline`);
+      }
     },
 
     async startLogin(url, username, password) {

@@ -64,8 +64,9 @@ export function listPickerItems(
         homeDevices.filter(({ kind }) => kind !== 'camera'),
       ),
     ];
-    if (status.connectionState !== 'connected')
+    if (status.connectionState !== 'connected') {
       items.unshift({ key: `${id}/status`, type: 'homeStatus', status });
+    }
     if (statuses.length > 1 && items.length > 0) items.unshift({ key: id, type: 'home', name });
     return items;
   });

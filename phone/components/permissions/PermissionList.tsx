@@ -26,8 +26,9 @@ function PermissionRow({ kind, purpose, ...rowProps }: PermissionRowProps) {
   const { openSystemSettings } = useServices();
   const { status, requestPermission } = usePermission(kind);
 
-  if (status === 'granted')
+  if (status === 'granted') {
     return <Row {...rowProps} subtitle="Allowed" trailing={<GrantedIcon />} />;
+  }
   if (status === 'unsupported') return <Row {...rowProps} subtitle="Not available on Android" />;
   if (status === 'denied') {
     return (

@@ -17,8 +17,9 @@ export function NativeTimePicker({ label, time, onChange }: TimePickerProps) {
     onValueChange: (_event: unknown, date: Date) => onChange(date.toISOString().slice(11, 16)),
   } as const;
 
-  if (Platform.OS === 'ios')
+  if (Platform.OS === 'ios') {
     return <DateTimePicker accessibilityLabel={label} display="compact" {...pickerProps} />;
+  }
   return (
     <PillButton
       label={formatMinuteOfDay(parseTimeOfDay(time), clockFormat)}

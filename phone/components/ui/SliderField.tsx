@@ -43,8 +43,9 @@ export function SliderField({ label, value, max, unit, onChange }: SliderFieldPr
         maximumTrackTintColor={colors.divider}
         thumbTintColor={colors.primary}
         onValueChange={(newValue) => {
-          if (performance.now() - lastChangeAtMs.current >= CHANGE_THROTTLE_MS)
+          if (performance.now() - lastChangeAtMs.current >= CHANGE_THROTTLE_MS) {
             commitValue(newValue);
+          }
         }}
         onSlidingComplete={commitValue}
         style={styles.slider}

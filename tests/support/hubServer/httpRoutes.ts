@@ -27,8 +27,9 @@ export function createHttpRoutes(hub: HubState, onRevoke: (refreshToken: string)
   }
 
   function startFlow({ client_id, redirect_uri }: Fields): HttpResponse {
-    if (!client_id?.startsWith('http') || redirect_uri !== client_id)
+    if (!client_id?.startsWith('http') || redirect_uri !== client_id) {
       return [400, { message: 'Invalid client id' }];
+    }
     const flowId = createRandomId();
     flows.set(flowId, { stepId: 'init', wrongCodeCount: 0 });
     return createForm(flowId);
@@ -71,8 +72,9 @@ export function createHttpRoutes(hub: HubState, onRevoke: (refreshToken: string)
       hub.refreshTokens.add(refreshToken);
       return [200, { ...issueAccessToken(refreshToken), refresh_token: refreshToken }];
     }
-    if (grant_type === 'refresh_token' && hub.refreshTokens.has(refresh_token))
+    if (grant_type === 'refresh_token' && hub.refreshTokens.has(refresh_token)) {
       return [200, issueAccessToken(refresh_token)];
+    }
     hub.failedLoginCount += 1;
     return [400, { error: 'invalid_grant' }];
   }
@@ -87,13 +89,15 @@ export function createHttpRoutes(hub: HubState, onRevoke: (refreshToken: string)
     const lastSegment = path.split('?')[0]?.split('/').at(-1) ?? '';
     hub.requestPaths.push(path);
     if (hub.isBanning) return [403, '403: Forbidden'];
-    if (!hub.isOnboarded)
+    if (!hub.isOnboarded) {
       return [400, { message: 'Onboarding not finished', code: 'onboarding_required' }];
-    if (path === '/auth/providers')
+    }
+    if (path === '/auth/providers') {
       return [
         200,
         { providers: [{ name: 'Home Assistant Local', id: null, type: 'homeassistant' }] },
       ];
+    }
     if (path === '/auth/login_flow') return startFlow(fields);
     if (path.startsWith('/auth/login_flow/')) return continueFlow(lastSegment, fields);
     if (path === '/auth/token') return grantTokens(fields);

@@ -80,8 +80,9 @@ export function createSocketSession(hub: HubState, socket: WebSocket) {
     if (type === 'ping') return sendMessage({ id, type: 'pong' });
     subscriptionIds.set(event_type ?? type, id);
     sendMessage({ id, type: 'result', success: true, result: getResult(hub, type) });
-    if (forecast_type)
+    if (forecast_type) {
       sendEvents([type, { type: forecast_type, forecast: hub.forecasts[forecast_type] }]);
+    }
     if (type === 'subscribe_entities') {
       const entities = [...hub.entities].map(([entityId, entity]) => [
         entityId,

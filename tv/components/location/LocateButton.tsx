@@ -20,9 +20,9 @@ export function LocateButton({ getTvCoordinates, onLocate }: LocateButtonProps) 
     const coordinates = await getTvCoordinates().catch(() => null);
     setIsLocating(false);
     if (!coordinates) setErrorMessage('Location unavailable. Choose a place instead');
-    else if (weatherSource.supportsLocation(coordinates.latitude, coordinates.longitude))
+    else if (weatherSource.supportsLocation(coordinates.latitude, coordinates.longitude)) {
       onLocate(coordinates);
-    else setErrorMessage('This TV is not near any of your homes');
+    } else setErrorMessage('This TV is not near any of your homes');
   }
 
   return (
