@@ -13,6 +13,12 @@ export interface ScreenHeaderProps {
   button?: 'back' | 'menu';
 }
 
+/** A screen that a link has opened has none before it. */
+function closeScreen(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
 export function ScreenHeader({ title, button = 'back' }: ScreenHeaderProps) {
   const colors = useColors();
   const navigation = useNavigation<DrawerNavigationProp<Record<string, undefined>>>();
@@ -21,7 +27,7 @@ export function ScreenHeader({ title, button = 'back' }: ScreenHeaderProps) {
       {button === 'menu' ? (
         <IconButton icon="menu" label="Open menu" onPress={() => navigation.openDrawer()} />
       ) : (
-        <IconButton icon="chevron-back" label="Back" onPress={router.back} />
+        <IconButton icon="chevron-back" label="Back" onPress={closeScreen} />
       )}
       <View style={styles.title}>
         {title === undefined && <Logo size={34} color={colors.text} />}
