@@ -31,6 +31,7 @@ export function createFakeControls({
     jamLock: () => mainHub.setDeviceState('Front Door', { lockState: 'jammed' }),
     dimLight: (brightness = 75, name = 'Floor Lamp') =>
       mainHub.setDeviceState(name, { brightness }),
+    failStills: () => mainHub.setStills('failing'),
     disconnectHub: () => mainHub.setOnline(false),
     reconnectHub: () => mainHub.setOnline(true),
     failWeather: () => (weatherSource.isFailing = true),

@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 import { getAppUrl, type AppName } from '../common/ports';
+import { UNREACHABLE_CLOUD } from '../common/scenario';
 
 /** Friday 14 May 2027, 3:35 PM in the browser's time zone. */
 const SCREENSHOT_TIME = '2027-05-14T15:35:00-07:00';
@@ -11,6 +12,8 @@ export interface Screenshot {
   /** Defaults to `name`. */
   scenario?: string;
   time?: string;
+  /** Leaves the requests to an unreachable cloud unanswered, which holds the loading state. */
+  stallsCloud?: boolean;
   /** Leads from the scenario's first screen to the one in the picture. */
   openScreen?(page: Page): Promise<unknown>;
 }
@@ -24,8 +27,15 @@ export async function openScenario(
   const pageErrors: Error[] = [];
   page.on('pageerror', (error) => pageErrors.push(error));
   await page.clock.setSystemTime(time);
+  if (screenshot.stallsCloud)
+    await page.route(
+      ({ port }) => Number(port) === UNREACHABLE_CLOUD.firestorePort,
+      () => undefined,
+    );
   await page.goto(`${getAppUrl(app)}/?scenario=${scenario}`);
   await page.getByRole('button').first().waitFor();
+  // In development, Expo reports even a caught error in a toast.
+  await page.addStyleTag({ content: '#error-toast { display: none }' });
   await screenshot.openScreen?.(page);
   expect(pageErrors).toEqual([]);
 }

@@ -67,6 +67,7 @@ const SCREENSHOTS: [name: string, scenario: string, ...steps: Step[]][] = [
   ['setup-new-account', 'new-account'],
   ['setup-offline', 'offline'],
   ['setup-first-start-offline', 'first-start-offline'],
+  ['setup-loading', 'first-start-offline'],
   ['setup-refused', 'refused'],
   ['setup-denied', 'denied'],
   ['setup-second-device', 'second-device'],
@@ -107,9 +108,11 @@ const SCREENSHOTS: [name: string, scenario: string, ...steps: Step[]][] = [
   ['night-mode', 'board', 'Night mode'],
   ['formats', 'board', 'Clock and units'],
   ['sync-status', 'two-tvs', selectMenuItem('Sync status')],
+  ['remove-tv-dialog', 'two-tvs', selectMenuItem('Sync status'), 'Remove Bedroom TV'],
   ['sync-status-offline', 'offline', selectMenuItem('Sync status')],
   ['homes', 'hub-offline', selectMenuItem('Homes')],
   ['edit-home', 'board', selectMenuItem('Homes'), 'Maple Street'],
+  ['remove-home-dialog', 'board', selectMenuItem('Homes'), 'Maple Street', 'Remove this home'],
   ['edit-home-signed-out', 'hub-signed-out', selectMenuItem('Homes'), 'Maple Street'],
   ['add-home-banned', 'no-home', ...ADD_HOME, fillField('Address', 'banned.local'), 'Find my hub'],
   ['add-home-sign-in', 'no-home', ...FIND_HUB],
@@ -140,7 +143,12 @@ test.use({ viewport: VIEWPORTS['390'], deviceScaleFactor: 2 });
 
 for (const [name, scenario, ...steps] of SCREENSHOTS) {
   test(`phone ${name}`, async ({ page }) => {
-    await openScenario(page, 'phone', { name, scenario, openScreen: () => runSteps(page, steps) });
+    await openScenario(page, 'phone', {
+      name,
+      scenario,
+      stallsCloud: name === 'setup-loading',
+      openScreen: () => runSteps(page, steps),
+    });
     for (const colorScheme of ['light', 'dark'] as const) {
       await page.emulateMedia({ colorScheme });
       for (const [sizeName, viewport] of Object.entries(VIEWPORTS)) {

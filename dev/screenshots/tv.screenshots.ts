@@ -47,6 +47,17 @@ const SCREENSHOTS: Screenshot[] = [
     scenario: 'loading',
     openScreen: (page) => selectControls(page, 'Driveway camera'),
   },
+  { name: 'first-start-loading', scenario: 'first-start-offline', stallsCloud: true },
+  {
+    name: 'old-stills',
+    scenario: 'board',
+    async openScreen(page) {
+      await page.waitForTimeout(2_000);
+      await page.evaluate('mantel.failStills()');
+      await page.clock.fastForward('00:40');
+      await page.getByText(/s ago/).first().waitFor();
+    },
+  },
   { name: 'status', scenario: 'alerts', openScreen: (page) => selectControls(page, /^Status/) },
   {
     name: 'settings',

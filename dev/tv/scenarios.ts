@@ -179,6 +179,7 @@ export const SCENARIOS = {
       mainHub.setLiveVideo('stalled');
     },
   },
+  'panel-error': { editEnvironment: ({ mainHub }) => mainHub.setStills('throwing') },
   'no-live-video': { editEnvironment: ({ mainHub }) => mainHub.setLiveVideo('failing') },
   night: { editHousehold: enableNightModeAllDay },
   'night-alert': {

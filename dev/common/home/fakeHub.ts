@@ -19,6 +19,7 @@ export function createFakeHub(home: FakeHome, liveVideoUrl: string) {
   const hubStore = createStore(() => ({
     isOnline: true,
     liveVideo: 'working',
+    stills: 'working',
     devices: home.devices,
   }));
 
@@ -84,8 +85,12 @@ export function createFakeHub(home: FakeHome, liveVideoUrl: string) {
       getStillUrl(cameraId) {
         const cameras = listDevices().filter(({ kind }) => kind === 'camera');
         const index = cameras.findIndex(({ id }) => id === cameraId);
-        if (!hubStore.getState().isOnline || index === -1) return null;
-        return cameras[index]?.state.reachable === false ? BROKEN_STILL_URL : createStillUrl(index);
+        const { isOnline, stills } = hubStore.getState();
+        if (stills === 'throwing')
+          throw new Error(`The still of cameraId ${cameraId} is set to throw`);
+        if (!isOnline || index === -1) return null;
+        const isBroken = stills === 'failing' || cameras[index]?.state.reachable === false;
+        return isBroken ? BROKEN_STILL_URL : createStillUrl(index);
       },
       async getLiveUrl(cameraId) {
         const { isOnline, liveVideo } = hubStore.getState();
@@ -104,6 +109,7 @@ export function createFakeHub(home: FakeHome, liveVideoUrl: string) {
     isOnline: () => hubStore.getState().isOnline,
     setOnline: (isOnline: boolean) => hubStore.setState({ isOnline }),
     setLiveVideo: (liveVideo: 'failing' | 'stalled') => hubStore.setState({ liveVideo }),
+    setStills: (stills: 'failing' | 'throwing') => hubStore.setState({ stills }),
     setDeviceState: (name: string, state: FakeDevice['state']) =>
       updateDevice(name, (device) => ({
         state: { ...device.state, changedAtMs: Date.now(), ...state },
