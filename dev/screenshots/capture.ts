@@ -27,11 +27,12 @@ export async function openScenario(
   const pageErrors: Error[] = [];
   page.on('pageerror', (error) => pageErrors.push(error));
   await page.clock.setSystemTime(time);
-  if (screenshot.stallsCloud)
+  if (screenshot.stallsCloud) {
     await page.route(
       ({ port }) => Number(port) === UNREACHABLE_CLOUD.firestorePort,
       () => undefined,
     );
+  }
   await page.goto(`${getAppUrl(app)}/?scenario=${scenario}`);
   await page.getByRole('button').first().waitFor();
   // In development, Expo reports even a caught error in a toast.

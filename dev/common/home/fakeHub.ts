@@ -86,8 +86,9 @@ export function createFakeHub(home: FakeHome, liveVideoUrl: string) {
         const cameras = listDevices().filter(({ kind }) => kind === 'camera');
         const index = cameras.findIndex(({ id }) => id === cameraId);
         const { isOnline, stills } = hubStore.getState();
-        if (stills === 'throwing')
+        if (stills === 'throwing') {
           throw new Error(`The still of cameraId ${cameraId} is set to throw`);
+        }
         if (!isOnline || index === -1) return null;
         const isBroken = stills === 'failing' || cameras[index]?.state.reachable === false;
         return isBroken ? BROKEN_STILL_URL : createStillUrl(index);
